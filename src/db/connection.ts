@@ -1,0 +1,89 @@
+import {Mutex} from 'async-mutex';
+
+import type {OpenSqlDriver, SqlDriver, SqlValue} from './SqlDriver';
+
+export interface SqlExecutor {
+  execute(sql: string, parameters?: readonly SqlValue[]): Promise<void>;
+  selectAll<Row>(sql: string, parameters?: readonly SqlValue[]): Promise<Row[]>;
+  selectFirst<Row>(sql: string, parameters?: readonly SqlValue[]): Promise<Row | null>;
+}
+
+export interface Connection extends SqlExecutor {
+  /** Safe to call again after a rejection. */
+  open(): Promise<void>;
+  close(): Promise<void>;
+  /** Commits when `operation` resolves and rolls back when it rejects. */
+  runTransaction<Result>(operation: (executor: SqlExecutor) => Promise<Result>): Promise<Result>;
+}
+
+const CONNECTION_PRAGMAS = [
+  'PRAGMA journal_mode = WAL',
+  // A commit that was acknowledged must survive a power loss.
+  'PRAGMA synchronous = FULL',
+  'PRAGMA foreign_keys = ON',
+  // Deleted journal text must not remain in free pages.
+  'PRAGMA secure_delete = ON',
+];
+
+function createExecutor(execute: SqlDriver['execute']): SqlExecutor {
+  function selectAll<Row>(sql: string, parameters: readonly SqlValue[] = []) {
+    return execute(sql, parameters) as Promise<Row[]>;
+  }
+  return {
+    selectAll,
+    async selectFirst<Row>(sql: string, parameters?: readonly SqlValue[]) {
+      const rows = await selectAll<Row>(sql, parameters);
+      return rows[0] ?? null;
+    },
+    async execute(sql, parameters) {
+      await selectAll(sql, parameters);
+    },
+  };
+}
+
+/**
+ * Serializes statements and transactions, because a statement sent to the driver joins whichever
+ * transaction is open. Inside `runTransaction`, use only the executor that it passes.
+ */
+export function createConnection(openDriver: OpenSqlDriver): Connection {
+  const mutex = new Mutex();
+  let driver: SqlDriver | null = null;
+
+  const executeOnDriver: SqlDriver['execute'] = (sql, parameters) =>
+    driver?.execute(sql, parameters) ?? Promise.reject(new Error('The connection is not open'));
+  const transactionExecutor = createExecutor(executeOnDriver);
+
+  async function openAndConfigure() {
+    driver ??= await openDriver();
+    for (const pragma of CONNECTION_PRAGMAS) {
+      await driver.execute(pragma, []);
+    }
+  }
+
+  async function closeDriver() {
+    await driver?.close();
+    driver = null;
+  }
+
+  const commitOrRollBack: Connection['runTransaction'] = async operation => {
+    await transactionExecutor.execute('BEGIN IMMEDIATE');
+    try {
+      const result = await operation(transactionExecutor);
+      await transactionExecutor.execute('COMMIT');
+      return result;
+    } catch (error) {
+      // ROLLBACK rejects when SQLite has already rolled back, as it does after SQLITE_FULL.
+      await transactionExecutor.execute('ROLLBACK').catch(() => undefined);
+      throw error;
+    }
+  };
+
+  return {
+    ...createExecutor((sql, parameters) =>
+      mutex.runExclusive(() => executeOnDriver(sql, parameters)),
+    ),
+    open: () => mutex.runExclusive(openAndConfigure),
+    close: () => mutex.runExclusive(closeDriver),
+    runTransaction: operation => mutex.runExclusive(() => commitOrRollBack(operation)),
+  };
+}

@@ -1,0 +1,7 @@
+import type {SqlExecutor} from '../connection';
+import {billTable} from '../tables';
+import {createEntityQueries} from './entityQueries';
+
+export function createBillQueries(executor: SqlExecutor) {
+  return createEntityQueries(executor, billTable);
+}

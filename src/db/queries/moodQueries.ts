@@ -1,0 +1,33 @@
+import type {CalendarDate, DateRange, MoodEntry} from '@domain/types';
+
+import type {SqlExecutor} from '../connection';
+import {moodEntryTable} from '../tables';
+import {createEntityQueries, selectRows} from './entityQueries';
+
+const LATEST_FIRST = 'ORDER BY createdAt DESC, id DESC';
+
+export function createMoodQueries(executor: SqlExecutor) {
+  /** Returns the entries of `date`, latest first. */
+  function listByDate(date: CalendarDate): Promise<MoodEntry[]> {
+    return selectRows(executor, moodEntryTable, `WHERE date = ? ${LATEST_FIRST}`, [date]);
+  }
+
+  return {
+    ...createEntityQueries(executor, moodEntryTable),
+    listByDate,
+
+    async findLatestByDate(date: CalendarDate): Promise<MoodEntry | null> {
+      const [latestEntry] = await listByDate(date);
+      return latestEntry ?? null;
+    },
+
+    /** Returns the latest mood of each day in `range` that has one, in date order. */
+    listDailyMoods: ({startDate, endDate}: DateRange) =>
+      executor.selectAll<Pick<MoodEntry, 'date' | 'mood'>>(
+        `SELECT date,
+          (SELECT mood FROM moodEntries WHERE date = days.date ${LATEST_FIRST} LIMIT 1) AS mood
+        FROM moodEntries AS days WHERE date BETWEEN ? AND ? GROUP BY date`,
+        [startDate, endDate],
+      ),
+  };
+}
