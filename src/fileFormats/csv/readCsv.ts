@@ -1,0 +1,132 @@
+import type {CsvAmbiguity, CsvColumn, CsvReadOptions, CsvReadResult} from '@domain/csvImport/types';
+
+import {resolveConventions} from './conventions';
+import {createCsvError} from './csvError';
+import {decodeLines} from './decodeLines';
+import {convertExpenseRow} from './expenseRow';
+import {type CsvTable, findTable} from './findTable';
+import {type CsvLayout, detectLayout, getCell} from './layout';
+import {convertMoodRow} from './moodRow';
+import {createRowParser, type ParsedRow} from './parseRow';
+import {BATCH_SIZE, type CsvRecord, parseRecordBatch} from './records';
+import type {RowContext} from './rowContext';
+
+/** Receives the completed fraction, up to 1. The reader continues when its promise resolves. */
+type ProgressCallback = (fraction: number) => Promise<void> | void;
+type RowLists = Pick<CsvReadResult, 'expenseRows' | 'moodRows' | 'skippedRows'>;
+
+const EXAMPLE_ROW_COUNT = 20;
+
+async function parseRows(
+  {lines, delimiter, dataIndex}: CsvTable,
+  layout: CsvLayout,
+  onProgress: ProgressCallback,
+): Promise<ParsedRow[]> {
+  const parseRow = createRowParser(layout);
+  const rows: ParsedRow[] = [];
+  let lineIndex = dataIndex;
+  while (lineIndex < lines.length) {
+    const {records, nextIndex} = parseRecordBatch(lines, delimiter, lineIndex);
+    rows.push(...records.map(parseRow));
+    lineIndex = nextIndex;
+    await onProgress(lineIndex / lines.length);
+  }
+  return rows;
+}
+
+async function convertRows(
+  rows: ParsedRow[],
+  context: RowContext,
+  onProgress: ProgressCallback,
+): Promise<RowLists> {
+  const convertRow = context.format.isMoodDiary ? convertMoodRow : convertExpenseRow;
+  const lists: RowLists = {expenseRows: [], moodRows: [], skippedRows: []};
+  for (let startIndex = 0; startIndex < rows.length; startIndex += BATCH_SIZE) {
+    const batch = rows.slice(startIndex, startIndex + BATCH_SIZE);
+    for (const parsedRow of batch) {
+      const row = convertRow(parsedRow, context);
+      if ('reason' in row) {
+        lists.skippedRows.push(row);
+      } else if ('moodName' in row) {
+        lists.moodRows.push(row);
+      } else {
+        lists.expenseRows.push(row);
+      }
+    }
+    await onProgress((startIndex + batch.length) / rows.length);
+  }
+  return lists;
+}
+
+function describeColumns(headers: string[], records: CsvRecord[]): CsvColumn[] {
+  const exampleRecords = records.slice(0, EXAMPLE_ROW_COUNT);
+  return headers.map((header, index) => ({
+    header,
+    exampleValue: exampleRecords.map(({cells}) => getCell(cells, index)).find(Boolean) ?? '',
+  }));
+}
+
+function listColumnAmbiguities(
+  {format, mapping}: CsvLayout,
+  {lineNumber, cells}: CsvRecord,
+): CsvAmbiguity[] {
+  const isMapped = {
+    date: 'date' in mapping,
+    amount: format.isMoodDiary || 'amount' in mapping || 'outflow' in mapping,
+  };
+  const exampleValue = cells.join(' | ').trim();
+  return (['date', 'amount'] as const)
+    .filter(field => !isMapped[field])
+    .map(field => ({option: 'columnMapping', field, lineNumber, exampleValue}));
+}
+
+function listCurrencyAmbiguities({expenseRows}: RowLists): CsvAmbiguity[] {
+  const row = expenseRows.find(({currency}) => currency === null);
+  return row ? [{option: 'currency', lineNumber: row.lineNumber, exampleValue: row.amount}] : [];
+}
+
+/**
+ * Reads the expenses or the Daylio moods in a CSV file. Awaits `onProgress` after each batch, so a
+ * callback that yields to the event loop keeps the screen responsive. Rejects with an AppError
+ * whose code is `fileTooLarge` or a CsvErrorCode.
+ */
+export async function readCsv(
+  bytes: Uint8Array,
+  options: CsvReadOptions = {},
+  onProgress?: ProgressCallback,
+): Promise<CsvReadResult> {
+  const table = findTable(decodeLines(bytes));
+  const layout = detectLayout(table.headers, options.columnMapping);
+  const rows = await parseRows(table, layout, fraction => onProgress?.(fraction / 2));
+  const [firstRow] = rows;
+  if (!firstRow) {
+    throw createCsvError('csvEmpty', 'The file has a header and no rows');
+  }
+  const description = {
+    formatName: layout.format.name ?? null,
+    isAppExport: layout.format.isAppExport ?? false,
+    columns: describeColumns(table.headers, rows),
+    columnMapping: layout.mapping,
+  };
+  const columnAmbiguities = listColumnAmbiguities(layout, firstRow);
+  if (columnAmbiguities.length > 0) {
+    return {
+      ...description,
+      expenseRows: [],
+      moodRows: [],
+      skippedRows: [],
+      ambiguities: columnAmbiguities,
+    };
+  }
+
+  const conventions = resolveConventions(rows, layout, options);
+  const context = {
+    ...layout,
+    ...conventions,
+    columnCount: table.headers.length,
+    defaultCurrency: options.currency ?? null,
+  };
+  const lists = await convertRows(rows, context, fraction => onProgress?.((1 + fraction) / 2));
+  const ambiguities = [...conventions.ambiguities, ...listCurrencyAmbiguities(lists)];
+  return {...description, ...lists, ambiguities};
+}
