@@ -2,6 +2,8 @@
  * The parts of react-native that notifee uses. With these, notifee's own JavaScript runs in the
  * tests, including its validation of notifications and triggers.
  */
+globalThis.__DEV__ = true;
+
 const nativeEventListeners = {};
 const headlessTaskProviders = {};
 const EVENT_NAME = 'app.notifee.notification-event';
