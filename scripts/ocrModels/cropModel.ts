@@ -17,7 +17,8 @@ const OPSET_VERSION = 20;
 
 /**
  * Builds the graph that resamples a rotated rectangle of a photo into the input format of both
- * networks: planar BGR in [-1, 1]. Only the window around the rectangle is converted to floats.
+ * networks: three planes in [-1, 1]. It reads one channel of a window around the rectangle, given as
+ * (y, x, channel), and copies the result to every plane.
  */
 export function buildCropModel(): onnx.ModelProto {
   return onnx.ModelProto.create({
@@ -27,27 +28,26 @@ export function buildCropModel(): onnx.ModelProto {
       name: 'crop',
       input: [
         createValueInfo('pixels', UINT8, [1, 'imageHeight', 'imageWidth', 4]),
-        createValueInfo('channelIndexes', INT32, [3]),
-        createValueInfo('windowStart', INT32, [2]),
-        createValueInfo('windowEnd', INT32, [2]),
+        createValueInfo('windowStart', INT32, [3]),
+        createValueInfo('windowEnd', INT32, [3]),
         createValueInfo('transform', FLOAT, [1, 2, 3]),
         createValueInfo('outputShape', INT32, [4]),
       ],
       initializer: [
-        createInt32Vector('spatialAxes', [1, 2]),
+        createInt32Vector('windowAxes', [1, 2, 3]),
         createFloatVector('byteScale', [2 / 255]),
         createFloatVector('one', [1]),
       ],
       node: [
-        createNode('Slice', ['pixels', 'windowStart', 'windowEnd', 'spatialAxes'], 'window'),
-        createNode('Transpose', ['window'], 'planes', {perm: [0, 3, 1, 2]}),
-        createNode('Gather', ['planes', 'channelIndexes'], 'bgrBytes', {axis: 1}),
-        createNode('Cast', ['bgrBytes'], 'bgrFloats', {to: FLOAT}),
-        createNode('Cast', ['outputShape'], 'gridShape', {to: INT64}),
-        createNode('AffineGrid', ['transform', 'gridShape'], 'grid'),
-        createNode('GridSample', ['bgrFloats', 'grid'], 'samples', {padding_mode: 'border'}),
+        createNode('Slice', ['pixels', 'windowStart', 'windowEnd', 'windowAxes'], 'window'),
+        createNode('Cast', ['window'], 'floatWindow', {to: FLOAT}),
+        createNode('Transpose', ['floatWindow'], 'plane', {perm: [0, 3, 1, 2]}),
+        createNode('Cast', ['outputShape'], 'shape', {to: INT64}),
+        createNode('AffineGrid', ['transform', 'shape'], 'grid'),
+        createNode('GridSample', ['plane', 'grid'], 'samples', {padding_mode: 'border'}),
         createNode('Mul', ['samples', 'byteScale'], 'scaledSamples'),
-        createNode('Sub', ['scaledSamples', 'one'], 'x'),
+        createNode('Sub', ['scaledSamples', 'one'], 'normalizedSamples'),
+        createNode('Expand', ['normalizedSamples', 'shape'], 'x'),
       ],
       output: [createValueInfo('x', FLOAT, [1, 3, 'outputHeight', 'outputWidth'])],
     },

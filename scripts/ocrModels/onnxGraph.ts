@@ -61,3 +61,11 @@ export function getGraph(model: onnx.ModelProto): onnx.GraphProto {
   }
   return model.graph;
 }
+
+export function getInput(node: onnx.INodeProto, index: number): string {
+  return node.input?.[index] ?? '';
+}
+
+export function getOutput(node: onnx.INodeProto): string {
+  return node.output?.[0] ?? '';
+}

@@ -15,16 +15,23 @@ function readClassCodePoints(): number[] {
 
 /**
  * Builds the line recogniser with its dictionary inside. For each time step it outputs the most
- * probable character and that probability, instead of 6,625 class scores.
+ * probable character, its probability and that of a space, instead of 6,625 class scores.
  */
 export function buildRecognitionModel(): onnx.ModelProto {
   const model = readSourceModel('ch_PP-OCRv4_rec_infer.onnx');
   const graph = getGraph(model);
   simplifyBackbone(graph);
-  graph.initializer.push(createInt32Vector('dictionary', readClassCodePoints()));
+  const codePoints = readClassCodePoints();
+  graph.initializer.push(
+    createInt32Vector('dictionary', codePoints),
+    createInt32Vector('spaceClassIndex', [codePoints.length - 1]),
+  );
   graph.node.push(
     createNode('ArgMax', [CLASS_PROBABILITIES], 'classIndexes', {axis: CLASS_AXIS, keepdims: 0}),
     createNode('Gather', ['dictionary', 'classIndexes'], 'codePoints'),
+    createNode('Gather', [CLASS_PROBABILITIES, 'spaceClassIndex'], 'spaceProbabilities', {
+      axis: CLASS_AXIS,
+    }),
     createNode('ReduceMax', [CLASS_PROBABILITIES], 'probabilities', {
       axes: [CLASS_AXIS],
       keepdims: 0,
@@ -33,6 +40,7 @@ export function buildRecognitionModel(): onnx.ModelProto {
   graph.output = [
     createValueInfo('codePoints', INT32, ['batchSize', 'stepCount']),
     createValueInfo('probabilities', FLOAT, ['batchSize', 'stepCount']),
+    createValueInfo('spaceProbabilities', FLOAT, ['batchSize', 'stepCount', 1]),
   ];
   return model;
 }
