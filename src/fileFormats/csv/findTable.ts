@@ -23,6 +23,8 @@ interface Candidate extends TableLocation {
 
 const DELIMITERS = [',', ';', '\t', '|'];
 const SEARCHED_LINE_COUNT = 100;
+/** Bounds the search in a file that is one long line, such as minified JSON. */
+const SEARCHED_LINE_LENGTH = 5000;
 const KNOWN_KEYS = new Set(Object.values(HEADER_SYNONYMS).flat());
 const VALUE_KEYS = [...HEADER_SYNONYMS.amount, ...HEADER_SYNONYMS.outflow, ...HEADER_SYNONYMS.mood];
 
@@ -77,7 +79,7 @@ function findBestCandidate(
   listCandidates: (records: CsvRecord[], delimiter: string) => Candidate[],
 ): Candidate | undefined {
   const candidates = DELIMITERS.flatMap(delimiter =>
-    listCandidates(parseRecords(lines, delimiter, 0, SEARCHED_LINE_COUNT).records, delimiter),
+    listCandidates(parseRecords(lines, delimiter, 0, lines.length).records, delimiter),
   );
   const bestScore = Math.max(...candidates.map(({score}) => score));
   return candidates.find(({score}) => score === bestScore);
@@ -85,8 +87,12 @@ function findBestCandidate(
 
 /** Finds the delimiter and the header, which may be below title rows, unknown or absent. */
 export function findTable(lines: string[]): CsvTable {
+  const firstLines = lines
+    .slice(0, SEARCHED_LINE_COUNT)
+    .map(line => line.slice(0, SEARCHED_LINE_LENGTH));
   const candidate =
-    findBestCandidate(lines, listKnownHeaders) ?? findBestCandidate(lines, listUnknownTables);
+    findBestCandidate(firstLines, listKnownHeaders) ??
+    findBestCandidate(firstLines, listUnknownTables);
   if (!candidate) {
     throw createCsvError(
       'csvTableNotFound',

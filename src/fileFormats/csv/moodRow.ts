@@ -16,7 +16,7 @@ export function convertMoodRow(row: ParsedRow, context: RowContext): CsvMoodRow 
   if (!dateTime) {
     return createUnreadableRow(row, 'dateInvalid', getCell(cells, mapping.date));
   }
-  const moodName = collapseWhitespace(getCell(cells, mapping.mood)).normalize().toLowerCase();
+  const moodName = collapseWhitespace(getCell(cells, mapping.mood)).normalize('NFKC').toLowerCase();
   if (moodName === '') {
     return createUnreadableRow(row, 'moodMissing', '');
   }

@@ -6,15 +6,11 @@ import {type DateCandidates, parseDateCandidates, splitDateTime} from './cells/d
 import {normalizeCell} from './cells/textCell';
 import {parseTimeCell, type TimeCell} from './cells/timeCell';
 import {type CsvLayout, getCell} from './layout';
+import {createMarkerMatcher} from './markerMatcher';
 import {memoize} from './memoize';
 import type {CsvRecord} from './records';
 import {findCurrency, isUnknownCurrency} from './tables/currencySymbols';
-import {
-  type CellCondition,
-  DEFAULT_MARKERS,
-  type Direction,
-  findDirection,
-} from './tables/rowMarkers';
+import {type Direction, findDirection} from './tables/rowMarkers';
 
 /** A row as far as it can be read without the conventions of the whole file. */
 export interface ParsedRow extends CsvRecord {
@@ -31,23 +27,6 @@ export interface ParsedRow extends CsvRecord {
 
 /** An empty cell, or the dash that accounting formats show for zero. */
 const NO_AMOUNT = /^[-–$€£\s]*$/;
-
-function createMarkerMatcher({
-  format,
-  mapping,
-}: CsvLayout): (cells: string[]) => CsvSkipReason | null {
-  const getNormalizedCell = memoize(normalizeCell);
-  const markers = (format.rowMarkers ?? DEFAULT_MARKERS).filter(({field}) => field in mapping);
-  const matchesCondition = (cells: string[], {field, pattern}: CellCondition) =>
-    pattern.test(getNormalizedCell(getCell(cells, mapping[field])));
-
-  return cells =>
-    markers.find(
-      marker =>
-        matchesCondition(cells, marker) &&
-        (!marker.secondCondition || matchesCondition(cells, marker.secondCondition)),
-    )?.reason ?? null;
-}
 
 export function createRowParser(layout: CsvLayout): (record: CsvRecord) => ParsedRow {
   const {mapping} = layout;

@@ -57,12 +57,12 @@ function parseUnambiguousDate(text: string): CalendarDate | null {
   if (yearFirst) {
     return buildValidDate(yearFirst[1], yearFirst[2], yearFirst[3]);
   }
-  const dayFirst = DAY_THEN_MONTH_NAME.exec(text);
-  if (dayFirst) {
-    return buildValidDate(dayFirst[3], dayFirst[2], dayFirst[1]);
-  }
   const monthFirst = MONTH_NAME_THEN_DAY.exec(text);
-  return monthFirst && buildValidDate(monthFirst[3], monthFirst[1], monthFirst[2]);
+  if (monthFirst) {
+    return buildValidDate(monthFirst[3], monthFirst[1], monthFirst[2]);
+  }
+  const dayFirst = DAY_THEN_MONTH_NAME.exec(text);
+  return dayFirst && buildValidDate(dayFirst[3], dayFirst[2], dayFirst[1]);
 }
 
 /** Returns null when `dateText` is not a date under either order. */

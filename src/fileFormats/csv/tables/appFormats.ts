@@ -1,5 +1,5 @@
 import type {CsvFormat} from './CsvFormat';
-import {DEFAULT_MARKERS, type RowMarker} from './rowMarkers';
+import {COMMON_MARKERS, type RowMarker} from './rowMarkers';
 
 const RECONCILIATION_MARKER: RowMarker = {
   reason: 'adjustment',
@@ -23,21 +23,37 @@ export const APP_FORMATS: CsvFormat[] = [
     name: 'Cashew',
     signature: ['income', 'category name', 'subcategory name'],
     synonyms: {inflow: [], type: []},
-    rowMarkers: [{reason: 'planned', field: 'amount', pattern: /^$/}, ...DEFAULT_MARKERS],
+    rowMarkers: [
+      {
+        reason: 'planned',
+        field: 'amount',
+        pattern: /^$/,
+        secondCondition: {field: 'date', pattern: /\d/},
+      },
+      ...COMMON_MARKERS,
+    ],
     spendingSign: 'negative',
   },
   {
     name: 'Ivy Wallet',
     signature: ['type', 'to account', 'due date'],
     synonyms: {transactionId: ['id']},
-    rowMarkers: [{reason: 'planned', field: 'date', pattern: /^$/}, ...DEFAULT_MARKERS],
+    rowMarkers: [
+      {
+        reason: 'planned',
+        field: 'date',
+        pattern: /^$/,
+        secondCondition: {field: 'type', pattern: /^(expense|income|transfer)$/},
+      },
+      ...COMMON_MARKERS,
+    ],
   },
   {
     name: 'Monefy',
     signature: ['account', 'category', 'converted amount', 'description'],
     synonyms: {merchant: []},
     rowMarkers: [
-      {reason: 'transfer', field: 'category', pattern: /^(to|from) '.*'$/},
+      ...COMMON_MARKERS,
       {reason: 'adjustment', field: 'category', pattern: /^initial balance/},
     ],
     dateOrder: 'dmy',
@@ -48,7 +64,7 @@ export const APP_FORMATS: CsvFormat[] = [
     signature: ['note', 'income expense', 'description'],
     synonyms: {merchant: ['note']},
     rowMarkers: [
-      ...DEFAULT_MARKERS,
+      ...COMMON_MARKERS,
       {reason: 'adjustment', field: 'category', pattern: /^modified bal(ance)?$/},
       {reason: 'adjustment', field: 'type', pattern: /^(income|expense) balance$/},
     ],
@@ -59,11 +75,10 @@ export const APP_FORMATS: CsvFormat[] = [
     signature: ['payee', 'outflow', 'inflow'],
     synonyms: {category: ['sub category', 'category']},
     rowMarkers: [
-      ...DEFAULT_MARKERS,
+      ...COMMON_MARKERS,
       RECONCILIATION_MARKER,
       {reason: 'transfer', field: 'merchant', pattern: / \/ transfer : /},
     ],
-    spendingSign: 'positive',
   },
   {name: 'Mint', signature: ['original description', 'transaction type'], dateOrder: 'mdy'},
   {
@@ -71,7 +86,7 @@ export const APP_FORMATS: CsvFormat[] = [
     signature: ['account', 'payee', 'notes', 'amount', 'cleared'],
     rowMarkers: [
       {reason: 'splitParent', field: 'note', pattern: /^\(split into \d+\)/},
-      ...DEFAULT_MARKERS,
+      ...COMMON_MARKERS,
       RECONCILIATION_MARKER,
     ],
     spendingSign: 'negative',

@@ -1,5 +1,5 @@
 import type {CsvFormat} from './CsvFormat';
-import {DEFAULT_MARKERS, type RowMarker, STATUS_MARKERS} from './rowMarkers';
+import {COMMON_MARKERS, type RowMarker, STATUS_MARKERS} from './rowMarkers';
 
 /** Revolut's type TRANSFER also covers payments to other people, so the description decides. */
 const REVOLUT_MARKERS: RowMarker[] = [
@@ -83,10 +83,7 @@ export const BANK_FORMATS: CsvFormat[] = [
     name: 'Monzo',
     signature: ['transaction id', 'emoji', 'local amount'],
     synonyms: {outflow: [], inflow: []},
-    rowMarkers: [
-      {reason: 'transfer', field: 'type', pattern: /^pot transfer$/},
-      ...DEFAULT_MARKERS,
-    ],
+    rowMarkers: [{reason: 'transfer', field: 'type', pattern: /^pot transfer$/}, ...COMMON_MARKERS],
     dateOrder: 'dmy',
     spendingSign: 'negative',
   },
@@ -94,7 +91,7 @@ export const BANK_FORMATS: CsvFormat[] = [
     name: 'Monzo',
     signature: ['id', 'created', 'local amount'],
     synonyms: {transactionId: ['id']},
-    rowMarkers: [{reason: 'transfer', field: 'merchant', pattern: /^pot_\w+$/}, ...DEFAULT_MARKERS],
+    rowMarkers: [{reason: 'transfer', field: 'merchant', pattern: /^pot_\w+$/}, ...COMMON_MARKERS],
     spendingSign: 'negative',
   },
   {...N26_RULES, signature: ['partner name', 'partner iban']},

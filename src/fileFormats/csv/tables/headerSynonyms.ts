@@ -16,7 +16,7 @@ export const HEADER_SYNONYMS: Record<CsvField, string[]> = {
     booking date, posting date, post date, posted date, completed date, buchungstag, buchungsdatum,
     buchung, fecha contable, date de comptabilisation, date comptable, value date, wertstellung,
     valutadatum, fecha valor, f valor, date de valeur, date valeur, created, period, periodo,
-    zeitraum, periode, day, dia, jour, when`),
+    zeitraum, periode, date of purchase, expense date, payment date, date paid, day, dia, jour, when`),
   time: splitNames('time, transaction time, hora, uhrzeit, zeit, heure'),
   amount: splitNames(`amount, transaction amount, amount spent, amount paid, cost, price, total,
     sum, value, importe, monto, cantidad, precio, coste, costo, betrag, buchungsbetrag, umsatz,

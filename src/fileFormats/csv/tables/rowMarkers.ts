@@ -20,6 +20,8 @@ const INFLOW_TYPE =
   /^(credit|cr|c|inc|income|in|refund|ingresos?|abono|eingang|einnahmen?|haben|h|revenus?|recettes?)$/;
 const TRANSFER =
   /^((incoming |outgoing |internal )?transfers?([- ](in|out))?|traspasos?|transferencias?|transferts?|virement interne|umbuchung)$/;
+const INCOME =
+  /^(income|salary|paycheck|ingresos?|nomina|sueldo|einnahmen?|gehalt|revenus?|salaire)$/;
 const BALANCE_CORRECTION: CellCondition = {field: 'category', pattern: /^balance correction$/};
 
 export const STATUS_MARKERS: RowMarker[] = [
@@ -35,14 +37,14 @@ export const STATUS_MARKERS: RowMarker[] = [
   },
 ];
 
-export const DEFAULT_MARKERS: RowMarker[] = [
+export const COMMON_MARKERS: RowMarker[] = [
   ...STATUS_MARKERS,
   {reason: 'transfer', field: 'type', pattern: TRANSFER},
   {reason: 'transfer', field: 'category', pattern: TRANSFER},
   {
     reason: 'transfer',
     field: 'category',
-    pattern: /^(credit card payments?|transfer for cash spending)$/,
+    pattern: /^(credit card payments?|transfer for cash spending|(to|from) '.*')$/,
   },
   {
     reason: 'transfer',
@@ -60,6 +62,13 @@ export const DEFAULT_MARKERS: RowMarker[] = [
     field: 'merchant',
     pattern: /^((starting|opening|closing) balance|(\w+ )?balance adjustment|saldo inicial)$/,
   },
+];
+
+/** A hand-made file may list income with the same sign as spending. */
+export const DEFAULT_MARKERS: RowMarker[] = [
+  ...COMMON_MARKERS,
+  {reason: 'income', field: 'category', pattern: INCOME},
+  {reason: 'income', field: 'kind', pattern: INCOME},
 ];
 
 /** Returns the direction that a normalized type cell, or a `DR` or `CR` after an amount, states. */
