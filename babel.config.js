@@ -6,11 +6,11 @@ const {paths} = require('./tsconfig.json').compilerOptions;
 const alias = Object.fromEntries(
   Object.entries(paths).map(([pattern, [target]]) => [
     path.posix.dirname(pattern),
-    path.resolve(__dirname, path.posix.dirname(target)),
+    path.posix.dirname(target),
   ]),
 );
 
 module.exports = {
   presets: ['babel-preset-expo'],
-  plugins: [['module-resolver', {alias}]],
+  plugins: [['module-resolver', {alias, cwd: __dirname}]],
 };
