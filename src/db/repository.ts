@@ -11,7 +11,9 @@ import {createMoodQueries} from './queries/moodQueries';
 import {createReceiptQueries} from './queries/receiptQueries';
 import {createTotalQueries} from './queries/totalQueries';
 import type {OpenSqlDriver} from './SqlDriver';
-import {categoryTable, payWithSourceTable, spendingKindTable} from './tables';
+import {categoryTable} from './tables/categoryTable';
+import {payWithSourceTable} from './tables/payWithSourceTable';
+import {spendingKindTable} from './tables/spendingKindTable';
 
 function createQueries(executor: SqlExecutor) {
   return {

@@ -15,3 +15,16 @@ export class AppError extends Error {
     this.details = details;
   }
 }
+
+export type SerializedAppError = Pick<AppError, 'code' | 'message' | 'details'>;
+
+function hasAppErrorFields(error: unknown): error is SerializedAppError {
+  return typeof error === 'object' && error !== null && 'code' in error && 'details' in error;
+}
+
+/** Returns `error` as plain data. Anything that is not an AppError gets the code `unexpected`. */
+export function serializeError(error: unknown): SerializedAppError {
+  return hasAppErrorFields(error)
+    ? {code: error.code, message: error.message, details: error.details}
+    : {code: 'unexpected', message: String(error), details: {}};
+}

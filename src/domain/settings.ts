@@ -2,6 +2,7 @@ import {z} from 'zod';
 
 export const THEME_PREFERENCES = ['system', 'light', 'dark'] as const;
 export const LANGUAGE_PREFERENCES = ['system', 'en', 'es'] as const;
+export const DEFAULT_DAILY_REMINDER_TIME = '21:00';
 
 /** Every field has a default, so settings stored by an earlier release stay readable. */
 export const settingsSchema = z.object({

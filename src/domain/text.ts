@@ -22,3 +22,8 @@ export function normalizeText(text: string): string {
 export function trimToNull(text: string | null | undefined): string | null {
   return text?.trim() || null;
 }
+
+/** Upper-cases the first letter. Spanish month and weekday names need it at the start of a line. */
+export function capitalizeText(text: string): string {
+  return text.charAt(0).toUpperCase() + text.slice(1);
+}

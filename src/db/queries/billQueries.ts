@@ -1,5 +1,5 @@
 import type {SqlExecutor} from '../connection';
-import {billTable} from '../tables';
+import {billTable} from '../tables/billTable';
 import {createEntityQueries} from './entityQueries';
 
 export function createBillQueries(executor: SqlExecutor) {

@@ -4,7 +4,7 @@ import type {Entity} from '@domain/types';
 import type {SqlExecutor} from '../connection';
 import type {SqlRow, SqlValue} from '../SqlDriver';
 import {JSON_LIST, LATER_TIMESTAMP} from '../sqlFragments';
-import {type Table, toSqlValue} from '../table';
+import {type Table, toSqlValue} from '../tables/defineTable';
 
 /** Keeps a statement of the widest table below SQLite's limit of 32,766 parameters. */
 const SAVE_BATCH_ROW_COUNT = 500;
@@ -76,7 +76,8 @@ export function createEntityQueries<Row extends Entity>(executor: SqlExecutor, t
       const conditions = Object.keys(criteria).map(column => `${column} IS ?`);
       await executor.execute(
         `UPDATE ${table.name}
-        SET ${assignments.join(', ')}, updatedAt = ${LATER_TIMESTAMP}, syncState = 'pending'
+        SET ${assignments.join(', ')}, updatedAt = ${LATER_TIMESTAMP},
+          syncState = iif(syncState = 'clean', 'pending', syncState)
         WHERE ${conditions.join(' AND ')}`,
         [...Object.values(changes), now.toISOString(), ...Object.values(criteria)].map(toSqlValue),
       );

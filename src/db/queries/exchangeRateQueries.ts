@@ -1,7 +1,7 @@
 import type {RateTable} from '@domain/money/conversion';
 
 import type {SqlExecutor} from '../connection';
-import {exchangeRateTable} from '../tables';
+import {exchangeRateTable} from '../tables/exchangeRateTable';
 import {createEntityQueries} from './entityQueries';
 
 export function createExchangeRateQueries(executor: SqlExecutor) {

@@ -2,7 +2,7 @@ import type {ExpenseCursor, ExpenseFilter, ExpenseSummary} from '@domain/expense
 import type {CalendarDate, CurrencyCode} from '@domain/types';
 
 import type {SqlExecutor} from '../connection';
-import {expenseTable} from '../tables';
+import {expenseTable} from '../tables/expenseTable';
 import {createEntityQueries} from './entityQueries';
 import {buildExpenseCondition, EXPENSE_MOOD} from './expenseFilterSql';
 

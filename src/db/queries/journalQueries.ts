@@ -4,7 +4,7 @@ import type {CalendarDate, DateRange, JournalEntry} from '@domain/types';
 
 import type {SqlExecutor} from '../connection';
 import type {SqlValue} from '../SqlDriver';
-import {journalEntryTable} from '../tables';
+import {journalEntryTable} from '../tables/journalEntryTable';
 import {createEntityQueries, selectRows} from './entityQueries';
 
 const EXCERPT_LENGTH = 200;

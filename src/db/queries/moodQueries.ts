@@ -1,7 +1,7 @@
 import type {CalendarDate, DateRange, MoodEntry} from '@domain/types';
 
 import type {SqlExecutor} from '../connection';
-import {moodEntryTable} from '../tables';
+import {moodEntryTable} from '../tables/moodEntryTable';
 import {createEntityQueries, selectRows} from './entityQueries';
 
 const LATEST_FIRST = 'ORDER BY createdAt DESC, id DESC';

@@ -1,5 +1,5 @@
 import type {SqlExecutor} from '../connection';
-import {receiptTable} from '../tables';
+import {receiptTable} from '../tables/receiptTable';
 import {createEntityQueries} from './entityQueries';
 
 export function createReceiptQueries(executor: SqlExecutor) {

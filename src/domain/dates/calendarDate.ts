@@ -1,7 +1,7 @@
 import type {CalendarDate, TimeOfDay} from '@domain/types';
 import {addDays} from 'date-fns/addDays';
 import {addMonths} from 'date-fns/addMonths';
-import {millisecondsInDay} from 'date-fns/constants';
+import {daysInWeek, millisecondsInDay} from 'date-fns/constants';
 import {isExists} from 'date-fns/isExists';
 
 const CALENDAR_DATE_PATTERN = /^(\d{4})-(\d{2})-(\d{2})$/;
@@ -66,4 +66,9 @@ export function getDayOfMonth(date: CalendarDate): number {
 /** Returns 0 for Sunday through 6 for Saturday. */
 export function getWeekdayIndex(date: CalendarDate): number {
   return new Date(date).getUTCDay();
+}
+
+/** Returns the seven weekday indexes in the order of a week that starts on `firstWeekdayIndex`. */
+export function listWeekdayIndexes(firstWeekdayIndex: number): number[] {
+  return Array.from({length: daysInWeek}, (_, offset) => (firstWeekdayIndex + offset) % daysInWeek);
 }

@@ -24,3 +24,9 @@ export interface FrequentPurchase extends Pick<
 > {
   merchant: string;
 }
+
+/** A stored expense with the values behind its links. It is also a valid ExpenseInput. */
+export interface ExpenseDetails extends Expense {
+  mood: Mood | null;
+  receipt: ReceiptDraft | null;
+}

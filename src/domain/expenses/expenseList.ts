@@ -1,4 +1,4 @@
-import type {CalendarDate, DateRange, Expense, Mood, TimeOfDay} from '@domain/types';
+import type {CalendarDate, DateRange, Expense, Mood, SpendingTotal, TimeOfDay} from '@domain/types';
 
 /** An expense matches when it meets every criterion that is set. Null in a list means "none". */
 export interface ExpenseFilter extends Partial<DateRange> {
@@ -25,4 +25,12 @@ export interface ExpenseSummary
     ExpenseCursor,
     Pick<Expense, 'amount' | 'currency' | 'homeAmount' | 'merchant' | 'localTime' | 'categoryId'> {
   mood: Mood | null;
+}
+
+export interface ExpensePage {
+  expenses: ExpenseSummary[];
+  /** Null on the last page. */
+  nextCursor: ExpenseCursor | null;
+  /** The complete total of the page's last day, which may continue on the next page. */
+  lastDayTotal: SpendingTotal | null;
 }

@@ -82,3 +82,12 @@ export function assertValidAmount(amount: DecimalString, currency: CurrencyCode)
     );
   }
 }
+
+/** Returns the amount in `input`, which a form has validated. Throws an AppError otherwise. */
+export function requireAmount(input: string, currency: CurrencyCode): DecimalString {
+  const result = parseAmountInput(input, currency);
+  if (!result.isValid) {
+    throw new AppError(result.errorCode, `input must be a ${currency} amount, received ${input}`);
+  }
+  return result.amount;
+}

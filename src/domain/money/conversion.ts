@@ -1,3 +1,4 @@
+import {AppError} from '@domain/AppError';
 import type {Conversion, CurrencyCode, DecimalString, RateSnapshot} from '@domain/types';
 import Decimal from 'decimal.js';
 
@@ -49,4 +50,13 @@ export function convertToHomeCurrency(
 /** Returns true when `homeAmount` is above 1e13, the limit that keeps SQL sums within 64 bits. */
 export function isHomeAmountTooLarge(homeAmount: DecimalString | null): boolean {
   return homeAmount !== null && MAX_HOME_AMOUNT.lessThan(homeAmount);
+}
+
+export function assertValidHomeAmount(homeAmount: DecimalString | null): void {
+  if (isHomeAmountTooLarge(homeAmount)) {
+    throw new AppError(
+      'homeAmountTooLarge',
+      `homeAmount must be at most 1e13, received ${homeAmount}`,
+    );
+  }
 }

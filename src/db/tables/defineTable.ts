@@ -1,6 +1,6 @@
 import type {Entity} from '@domain/types';
 
-import type {SqlRow, SqlValue} from './SqlDriver';
+import type {SqlRow, SqlValue} from '../SqlDriver';
 
 type ColumnName<Row> = keyof Row & string;
 
