@@ -1,0 +1,46 @@
+import {AppText} from '@components/atoms/AppText';
+import {Icon} from '@components/atoms/Icon';
+import {Touchable} from '@components/atoms/Touchable';
+import type {IconDefinition} from '@fortawesome/fontawesome-svg-core';
+import {faChevronRight} from '@fortawesome/free-solid-svg-icons/faChevronRight';
+import {StyleSheet} from 'react-native';
+
+interface FormRowProps {
+  icon: IconDefinition;
+  label: string;
+  value?: string | null;
+  /** Shown in a lighter style while there is no `value`. */
+  placeholder?: string;
+  onPress(): void;
+}
+
+/** A row of a RowGroup that shows a value and opens its picker or screen. */
+export function FormRow({icon, label, value, placeholder, onPress}: FormRowProps) {
+  const displayedValue = value ?? placeholder;
+  return (
+    <Touchable
+      aria-label={displayedValue ? `${label}, ${displayedValue}` : label}
+      onPress={onPress}
+      style={styles.row}>
+      <Icon icon={icon} color="textSecondary" />
+      <AppText variant="row" style={styles.label}>
+        {label}
+      </AppText>
+      <AppText
+        variant={value ? 'control' : 'bodySmall'}
+        color={value ? 'link' : 'textSecondary'}
+        align="right"
+        numberOfLines={2}
+        style={styles.value}>
+        {displayedValue}
+      </AppText>
+      <Icon icon={faChevronRight} size={12} color="textSecondary" />
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {flexDirection: 'row', alignItems: 'center', gap: 12, minHeight: 52, paddingVertical: 8},
+  label: {flex: 1},
+  value: {maxWidth: '45%'},
+});

@@ -1,0 +1,34 @@
+import {AppText} from '@components/atoms/AppText';
+import {RADII, SPACING} from '@constants/layout';
+import {useTheme} from '@theme/ThemeProvider';
+import type {PropsWithChildren, ReactNode} from 'react';
+import {StyleSheet, View} from 'react-native';
+
+interface SummaryCardProps extends PropsWithChildren {
+  label: string;
+  /** A chip opposite the label. */
+  accessory?: ReactNode;
+}
+
+/** The navy card with a lime label that leads a screen. */
+export function SummaryCard({label, accessory, children}: SummaryCardProps) {
+  const {colors} = useTheme();
+  return (
+    <View style={[styles.card, {backgroundColor: colors.brand}]}>
+      <View style={styles.header}>
+        <AppText variant="label" color="accent" style={styles.label}>
+          {label}
+        </AppText>
+        <View style={styles.accessory}>{accessory}</View>
+      </View>
+      {children}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: {gap: 6, padding: SPACING.summaryPadding, borderRadius: RADII.summaryCard},
+  header: {flexDirection: 'row', alignItems: 'center', gap: 8},
+  label: {flex: 1},
+  accessory: {maxWidth: '65%', marginVertical: -8},
+});

@@ -1,0 +1,2 @@
+export {ConfirmationProvider, useConfirmation} from './ConfirmationProvider';
+export {useDiscardConfirmation} from './useDiscardConfirmation';

@@ -1,0 +1,2 @@
+export * from './Sheet';
+export {useSheetDiscardGuard} from './discardGuard';

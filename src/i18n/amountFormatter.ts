@@ -1,0 +1,98 @@
+import {getFractionDigits} from '@data/currencies';
+import type {CurrencyCode, DecimalString} from '@domain/types';
+import Decimal from 'decimal.js';
+
+/** Splits formatted text after its last digit. */
+const NUMBER_AND_SUFFIX = /^(.*\p{Nd})(.*)$/u;
+const MAGNITUDES = [
+  {divisor: 1e12, symbol: 'T'},
+  {divisor: 1e9, symbol: 'B'},
+  {divisor: 1e6, symbol: 'M'},
+  {divisor: 1e3, symbol: 'K'},
+];
+
+/** `$46.80` is `{whole: '$46', fraction: '.80', suffix: ''}`; `46,80 €` has the suffix ` €`. */
+interface AmountParts {
+  whole: string;
+  fraction: string;
+  suffix: string;
+}
+
+/**
+ * Every `currency` parameter defaults to `homeCurrency`. Intl on Hermes accepts only doubles,
+ * so the integer and fraction digits are formatted separately and no amount loses precision.
+ */
+export function createAmountFormatter(locale: string, homeCurrency: CurrencyCode) {
+  const numberFormats = new Map<string, Intl.NumberFormat>();
+
+  function formatNumber(value: number, options: Intl.NumberFormatOptions): string {
+    const cacheKey = JSON.stringify(options);
+    const numberFormat = numberFormats.get(cacheKey) ?? new Intl.NumberFormat(locale, options);
+    numberFormats.set(cacheKey, numberFormat);
+    return numberFormat.format(value);
+  }
+
+  function formatParts(roundedAmount: DecimalString, currency: CurrencyCode): AmountParts {
+    const [integerDigits, fractionDigits = ''] = roundedAmount.split('.');
+    const wholeText = formatNumber(Number(integerDigits), {
+      style: 'currency',
+      currency,
+      minimumFractionDigits: 0,
+      maximumFractionDigits: 0,
+    });
+    const fractionText = formatNumber(Number(`0.${fractionDigits}`), {
+      minimumFractionDigits: fractionDigits.length,
+    });
+    const [, whole = wholeText, suffix = ''] = NUMBER_AND_SUFFIX.exec(wholeText) ?? [];
+    return {whole, fraction: fractionText.slice(1), suffix};
+  }
+
+  function splitAmount(amount: DecimalString, currency = homeCurrency): AmountParts {
+    return formatParts(new Decimal(amount).toFixed(getFractionDigits(currency)), currency);
+  }
+
+  /** `$2,184` */
+  function formatWholeAmount(amount: DecimalString, currency = homeCurrency): string {
+    const {whole, suffix} = formatParts(new Decimal(amount).toFixed(0), currency);
+    return whole + suffix;
+  }
+
+  return {
+    splitAmount,
+    formatWholeAmount,
+
+    /** `$2,184.50` */
+    formatAmount(amount: DecimalString, currency = homeCurrency): string {
+      const {whole, fraction, suffix} = splitAmount(amount, currency);
+      return whole + fraction + suffix;
+    },
+
+    /** `$96` or `$2.2K`, for calendar cells and chart labels. */
+    formatCompactAmount(amount: DecimalString, currency = homeCurrency): string {
+      const roundedAmount = new Decimal(amount).toSignificantDigits(3);
+      const magnitude = MAGNITUDES.find(({divisor}) => roundedAmount.greaterThanOrEqualTo(divisor));
+      if (!magnitude) {
+        return formatWholeAmount(amount, currency);
+      }
+      const scaledAmount = new Decimal(amount).dividedBy(magnitude.divisor);
+      const decimalPlaces = scaledAmount.lessThan(10) ? 1 : 0;
+      const parts = formatParts(scaledAmount.toDecimalPlaces(decimalPlaces).toFixed(), currency);
+      return parts.whole + parts.fraction + magnitude.symbol + parts.suffix;
+    },
+
+    /** Returns `amount` as the user would type it: no symbol, no grouping, the locale's separator. */
+    formatAmountInput(amount: DecimalString): string {
+      return formatNumber(0.5, {}).includes(',') ? amount.replace('.', ',') : amount;
+    },
+
+    getCurrencySymbol: (currency = homeCurrency): string =>
+      formatWholeAmount('0', currency)
+        .replace(/\p{Nd}/u, '')
+        .trim(),
+
+    formatInteger: (value: number): string => formatNumber(value, {}),
+
+    /** `0.25` is `25%`. */
+    formatPercent: (fraction: number): string => formatNumber(fraction, {style: 'percent'}),
+  };
+}

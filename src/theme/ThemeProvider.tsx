@@ -1,0 +1,32 @@
+import {DARK_COLORS, LIGHT_COLORS, type ThemeColors} from '@constants/colors';
+import type {ThemePreference} from '@domain/settings';
+import {createContext, type PropsWithChildren, useContext} from 'react';
+import {StatusBar, useColorScheme} from 'react-native';
+
+interface Theme {
+  isDark: boolean;
+  colors: ThemeColors;
+}
+
+const LIGHT_THEME: Theme = {isDark: false, colors: LIGHT_COLORS};
+const DARK_THEME: Theme = {isDark: true, colors: DARK_COLORS};
+
+const ThemeContext = createContext(LIGHT_THEME);
+
+export function ThemeProvider({
+  preference,
+  children,
+}: PropsWithChildren<{preference: ThemePreference}>) {
+  const systemScheme = useColorScheme();
+  const isDark = (preference === 'system' ? systemScheme : preference) === 'dark';
+  return (
+    <ThemeContext value={isDark ? DARK_THEME : LIGHT_THEME}>
+      <StatusBar barStyle={isDark ? 'light-content' : 'dark-content'} />
+      {children}
+    </ThemeContext>
+  );
+}
+
+export function useTheme(): Theme {
+  return useContext(ThemeContext);
+}
