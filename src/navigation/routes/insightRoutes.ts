@@ -1,0 +1,8 @@
+import type {ScreenMap} from '../types';
+
+export type InsightRouteParams = {
+  Connections: undefined;
+  InsightInbox: undefined;
+};
+
+export const INSIGHT_SCREENS: ScreenMap<InsightRouteParams> = {};

@@ -1,0 +1,27 @@
+import {Card} from '@components/atoms/Card';
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
+
+import {ExampleRow, EXAMPLES} from './ExampleRow';
+
+/** On a shorter screen the three cards would push the headline out of view. */
+const MIN_FULL_WINDOW_HEIGHT = 700;
+
+/** The illustration of the welcome screen. */
+export function ExampleCards() {
+  const {height} = useWindowDimensions();
+  const examples = height < MIN_FULL_WINDOW_HEIGHT ? EXAMPLES.slice(0, 1) : EXAMPLES;
+  return (
+    <View aria-hidden style={styles.container}>
+      {examples.map(example => (
+        <Card key={example.name} style={[styles.card, {transform: [{rotate: example.rotation}]}]}>
+          <ExampleRow example={example} />
+        </Card>
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: {gap: 20, paddingHorizontal: 10, paddingBottom: 28},
+  card: {paddingVertical: 6},
+});
