@@ -3,6 +3,7 @@ import {AppErrorBoundary} from '@navigation/AppErrorBoundary';
 import {AppNavigation} from '@navigation/AppNavigation';
 import {PreferenceProviders} from '@navigation/PreferenceProviders';
 import {StartupGate} from '@navigation/StartupGate';
+import {AppLockGate} from '@screens/AppLockGate';
 import type {Services} from '@services/Services';
 import {createAppStore} from '@store/createAppStore';
 import {useState} from 'react';
@@ -28,7 +29,9 @@ export function App({services, onReady}: AppProps) {
               <PreferenceProviders>
                 <StartupGate onReady={onReady}>
                   <AppErrorBoundary>
-                    <AppNavigation />
+                    <AppLockGate>
+                      <AppNavigation />
+                    </AppLockGate>
                   </AppErrorBoundary>
                 </StartupGate>
               </PreferenceProviders>

@@ -1,14 +1,24 @@
 import type {Services} from '@services/Services';
 
 import {seedExtremeJournal} from './extremeJournal';
+import {seedExtremeBills, seedSampleBills} from './sampleBills';
+import {seedExtremeHousehold, seedSampleHousehold} from './sampleHousehold';
 import {seedSampleJournal} from './sampleJournal';
+import {seedSampleRepairIssues} from './sampleRepairIssues';
 
 type Seeder = (services: Services) => Promise<void>;
 
+const SAMPLE_SEEDERS = [
+  seedSampleJournal,
+  seedSampleBills,
+  seedSampleHousehold,
+  seedSampleRepairIssues,
+];
+
 const SEEDERS_BY_SCENARIO: Record<string, Seeder[]> = {
   empty: [],
-  sample: [seedSampleJournal],
-  extreme: [seedSampleJournal, seedExtremeJournal],
+  sample: SAMPLE_SEEDERS,
+  extreme: [...SAMPLE_SEEDERS, seedExtremeJournal, seedExtremeBills, seedExtremeHousehold],
 };
 
 /** Completes onboarding and writes the data of `scenarioName`. */

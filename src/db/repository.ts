@@ -1,14 +1,21 @@
 import {createConnection, type SqlExecutor} from './connection';
 import {applyMigrations, MIGRATIONS} from './migrations';
+import {createAnalyticsQueries} from './queries/analyticsQueries';
+import {createBackupQueries} from './queries/backupQueries';
 import {createBillQueries} from './queries/billQueries';
 import {createEntityQueries} from './queries/entityQueries';
 import {createExchangeRateQueries} from './queries/exchangeRateQueries';
 import {createExpenseQueries} from './queries/expenseQueries';
+import {createHouseholdQueries} from './queries/householdQueries';
+import {createImportQueries} from './queries/importQueries';
+import {createInsightQueries} from './queries/insightQueries';
 import {createJournalQueries} from './queries/journalQueries';
+import {createMaintenanceQueries} from './queries/maintenanceQueries';
 import {createMerchantQueries} from './queries/merchantQueries';
 import {createMetadataQueries} from './queries/metadataQueries';
 import {createMoodQueries} from './queries/moodQueries';
 import {createReceiptQueries} from './queries/receiptQueries';
+import {createRepairQueries} from './queries/repairQueries';
 import {createTotalQueries} from './queries/totalQueries';
 import type {OpenSqlDriver} from './SqlDriver';
 import {categoryTable} from './tables/categoryTable';
@@ -17,16 +24,23 @@ import {spendingKindTable} from './tables/spendingKindTable';
 
 function createQueries(executor: SqlExecutor) {
   return {
+    analytics: createAnalyticsQueries(executor),
+    backup: createBackupQueries(executor),
     bills: createBillQueries(executor),
     categories: createEntityQueries(executor, categoryTable),
     exchangeRates: createExchangeRateQueries(executor),
     expenses: createExpenseQueries(executor),
+    household: createHouseholdQueries(executor),
+    imports: createImportQueries(executor),
+    insights: createInsightQueries(executor),
     journalEntries: createJournalQueries(executor),
+    maintenance: createMaintenanceQueries(executor),
     merchants: createMerchantQueries(executor),
     metadata: createMetadataQueries(executor),
     moodEntries: createMoodQueries(executor),
     payWithSources: createEntityQueries(executor, payWithSourceTable),
     receipts: createReceiptQueries(executor),
+    repair: createRepairQueries(executor),
     spendingKinds: createEntityQueries(executor, spendingKindTable),
     totals: createTotalQueries(executor),
   };

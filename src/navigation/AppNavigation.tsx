@@ -4,6 +4,7 @@ import {ToastProvider} from '@components/organisms/Toast';
 import {DefaultTheme, NavigationContainer} from '@react-navigation/native';
 import {useTheme} from '@theme/ThemeProvider';
 
+import {BackgroundTasks} from './BackgroundTasks';
 import {RootStack} from './RootStack';
 
 export function AppNavigation() {
@@ -20,6 +21,7 @@ export function AppNavigation() {
           <ConfirmationProvider>
             <OverlayHost>
               <RootStack />
+              <BackgroundTasks />
             </OverlayHost>
           </ConfirmationProvider>
         </OverlayProvider>

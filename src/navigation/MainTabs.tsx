@@ -1,4 +1,6 @@
 import {type BottomTabBarProps, createBottomTabNavigator} from '@react-navigation/bottom-tabs';
+import {BillsScreen} from '@screens/BillsScreen';
+import {InsightsScreen} from '@screens/InsightsScreen';
 import {JournalScreen} from '@screens/JournalScreen';
 import {TodayScreen} from '@screens/TodayScreen';
 
@@ -16,6 +18,8 @@ export function MainTabs() {
     <Tab.Navigator tabBar={renderTabBar} screenOptions={{headerShown: false}}>
       <Tab.Screen name="Today" component={TodayScreen} />
       <Tab.Screen name="Journal" component={JournalScreen} />
+      <Tab.Screen name="Bills" component={BillsScreen} />
+      <Tab.Screen name="Insights" component={InsightsScreen} />
     </Tab.Navigator>
   );
 }

@@ -12,6 +12,7 @@ export interface ExportedFile {
   mimeType: string;
 }
 
+export type ExportMethod = 'shareFile' | 'saveFile';
 export type TransferResult = 'completed' | 'cancelled';
 
 export interface FileTransfer {

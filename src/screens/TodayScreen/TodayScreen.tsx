@@ -4,7 +4,10 @@ import {capitalizeText} from '@domain/text';
 import {useFormatter} from '@i18n/FormatterProvider';
 import {useTranslation} from 'react-i18next';
 
+import {InboxButton} from '../partials/InboxButton';
 import {MoodSheet} from '../partials/MoodSheet';
+import {BackupSuggestion} from './partials/BackupSuggestion';
+import {DueBills} from './partials/DueBills';
 import {TodayLog} from './partials/TodayLog';
 import {TodaySummary} from './partials/TodaySummary';
 import {useTodayScreen} from './useTodayScreen';
@@ -16,12 +19,15 @@ export function TodayScreen() {
   return (
     <TabScreenLayout
       title={t('navigation.tabs.Today')}
+      headerAction={<InboxButton />}
       subtitle={capitalizeText(formatDate(today, 'weekdayDayMonth'))}>
       <QueryView query={query} skeleton={{cardHeights: [170, 64]}}>
         {overview => (
           <>
             <TodaySummary overview={overview} onPressMood={actions.setMood} />
             <TodayLog overview={overview} actions={actions} />
+            <DueBills />
+            <BackupSuggestion />
           </>
         )}
       </QueryView>

@@ -11,12 +11,14 @@ import {useTranslation} from 'react-i18next';
 
 import {useExpenseDeletion} from '../useExpenseDeletion';
 import {useExpenseForm} from '../useExpenseForm';
+import {BillField} from './BillField';
 import {CategoryField} from './CategoryField';
 import {DateTimeChips} from './DateTimeChips';
 import {MerchantField} from './MerchantField';
 import {MoodField} from './MoodField';
 import {NoteField} from './NoteField';
 import {PayWithField} from './PayWithField';
+import {ReceiptField} from './ReceiptField';
 import {SpendingKindField} from './SpendingKindField';
 
 interface ExpenseFormProps {
@@ -60,6 +62,8 @@ export function ExpenseForm({storedExpense, prefill}: ExpenseFormProps) {
         <RowGroup>
           <SpendingKindField />
           <PayWithField />
+          <BillField />
+          <ReceiptField />
         </RowGroup>
         <NoteField />
       </StackScreenLayout>

@@ -5,6 +5,8 @@ import {UnconvertedNote} from '@components/molecules/UnconvertedNote';
 import type {TodayOverview} from '@useCases/today/loadToday';
 import {useTranslation} from 'react-i18next';
 
+import {MonthStats} from './MonthStats';
+
 interface TodaySummaryProps {
   overview: TodayOverview;
   onPressMood(): void;
@@ -18,6 +20,7 @@ export function TodaySummary({overview: {mood, spendingTotal}, onPressMood}: Tod
       accessory={<MoodChip variant="onBrand" mood={mood} onPress={onPressMood} />}>
       <AmountText variant="amount" color="onBrand" amount={spendingTotal.total} />
       <UnconvertedNote count={spendingTotal.unconvertedCount} color="onBrandMuted" />
+      <MonthStats />
     </SummaryCard>
   );
 }

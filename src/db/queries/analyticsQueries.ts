@@ -1,0 +1,5 @@
+import type {SqlExecutor} from '../connection';
+
+export function createAnalyticsQueries(_executor: SqlExecutor) {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type {SqlExecutor} from '../connection';
+
+export function createBackupQueries(_executor: SqlExecutor) {
+  return {};
+}

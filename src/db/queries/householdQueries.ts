@@ -1,0 +1,5 @@
+import type {SqlExecutor} from '../connection';
+
+export function createHouseholdQueries(_executor: SqlExecutor) {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type {SqlExecutor} from '../connection';
+
+export function createImportQueries(_executor: SqlExecutor) {
+  return {};
+}

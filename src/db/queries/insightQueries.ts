@@ -1,0 +1,5 @@
+import type {SqlExecutor} from '../connection';
+
+export function createInsightQueries(_executor: SqlExecutor) {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type {SqlExecutor} from '../connection';
+
+export function createMaintenanceQueries(_executor: SqlExecutor) {
+  return {};
+}

@@ -1,0 +1,3 @@
+export function ReceiptField() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function MonthStats() {
+  return null;
+}
