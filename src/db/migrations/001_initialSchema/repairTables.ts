@@ -1,1 +1,8 @@
-export const REPAIR_STATEMENTS: string[] = [];
+import {buildEntityTableStatements} from './entityTable';
+
+export const REPAIR_STATEMENTS = buildEntityTableStatements(
+  'repairIssues',
+  `kind TEXT NOT NULL,
+  refIds TEXT NOT NULL,
+  status TEXT NOT NULL`,
+);
