@@ -7,5 +7,6 @@ export const BACKUP_STATEMENTS = [
     syncState TEXT NOT NULL,
     PRIMARY KEY (tableName, id)
   ) STRICT, WITHOUT ROWID`,
+  "CREATE INDEX tombstonesPendingChanges ON tombstones (deletedAt) WHERE syncState = 'pending'",
   'CREATE TABLE metadata (key TEXT NOT NULL PRIMARY KEY, value TEXT NOT NULL) STRICT, WITHOUT ROWID',
 ];
