@@ -1,6 +1,6 @@
 import type {SqlExecutor} from '../connection';
 
-type MetadataKey = 'journalId' | 'lastBackupAt' | 'lastRateRefreshAt' | 'householdName';
+type MetadataKey = 'journalId' | 'lastBackupAt' | 'lastRateRefreshAt';
 
 export function createMetadataQueries(executor: SqlExecutor) {
   return {

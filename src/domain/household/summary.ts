@@ -1,0 +1,55 @@
+import {MAX_NAME_LENGTH} from '@domain/labels';
+import type {CalendarMonth, Entity} from '@domain/types';
+import {z} from 'zod';
+
+export const MAX_SUMMARY_LINE_COUNT = 500;
+export const SUMMARY_DIRECTIONS = ['sent', 'received'] as const;
+
+const nameSchema = z.string().trim().min(1).max(MAX_NAME_LENGTH);
+const keySchema = z.string().regex(/^[\w-]{1,64}$/);
+
+const summaryLineSchema = z.object({
+  type: z.enum(['category', 'bill']),
+  name: nameSchema,
+  /** The id of a built-in category, equal in every journal. Null on every other line. */
+  builtInId: keySchema.nullable(),
+  icon: keySchema,
+  color: keySchema,
+  amount: z.string().regex(/^\d{1,16}(\.\d{1,3})?$/),
+});
+
+export const summaryLinesSchema = z.array(summaryLineSchema).max(MAX_SUMMARY_LINE_COUNT);
+
+/** One person's totals for one month. These are the only fields that leave the phone. */
+export const householdSummarySchema = z.object({
+  senderId: keySchema,
+  senderName: nameSchema,
+  month: z.string().regex(/^[12]\d{3}-(0[1-9]|1[0-2])$/),
+  /** Orders the summaries of one sender and month. */
+  createdAt: z.iso.datetime({precision: 3}),
+  /** The sender's home currency, and the currency of every line. */
+  currency: z.string().regex(/^[A-Z]{3}$/),
+  /** The sender's units of `currency` for one USD, so that every phone converts at one rate. */
+  usdRate: z
+    .string()
+    .regex(/^\d{1,20}(\.\d{1,20})?$/)
+    .refine(rate => Number(rate) > 0)
+    .nullable(),
+  /** The expenses that the lines omit because they have no exchange rate. */
+  unconvertedCount: z.int().nonnegative(),
+  lines: summaryLinesSchema,
+});
+
+export type SummaryLine = z.infer<typeof summaryLineSchema>;
+export type HouseholdSummary = z.infer<typeof householdSummarySchema>;
+
+/** The latest summary of one sender and month. `id` comes from `buildSummaryId`. */
+export interface StoredSummary extends Entity, Omit<HouseholdSummary, 'lines'> {
+  direction: (typeof SUMMARY_DIRECTIONS)[number];
+  /** JSON text that matches `summaryLinesSchema`. */
+  lines: string;
+}
+
+export function buildSummaryId(senderId: string, month: CalendarMonth): string {
+  return `${senderId}:${month}`;
+}
