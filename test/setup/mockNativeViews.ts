@@ -9,6 +9,8 @@ jest.mock('react-native-keyboard-controller', () =>
   require('react-native-keyboard-controller/jest'),
 );
 jest.mock('expo-font', () => ({useFonts: () => [true, null]}));
+// The drawer and react-native-modal trigger a deprecation notice in every test file.
+jest.mock('react-native/Libraries/Utilities/warnOnce');
 
 // Nothing is laid out under Jest, so FlashList gets a tall viewport and short items.
 jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({

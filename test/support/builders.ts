@@ -41,3 +41,7 @@ export async function setCachedRate({repository, clock}, currency, rate) {
 export function deleteCachedRate({repository, clock}, currency) {
   return repository.exchangeRates.deleteByIds([currency], clock.now());
 }
+
+export function addExpenses(services, overridesList) {
+  return Promise.all(overridesList.map(overrides => addExpense(services, overrides)));
+}
