@@ -43,15 +43,16 @@ export const {
     }),
     saveExpense: build.mutation({
       queryFn: createQueryFn(saveExpense),
-      invalidatesTags: (_expense, _error, {mood}) => (mood ? ['Expense', 'Mood'] : ['Expense']),
+      invalidatesTags: (_expense, _error, {mood}) =>
+        mood ? ['Expense', 'Bill', 'Mood'] : ['Expense', 'Bill'],
     }),
     deleteExpense: build.mutation({
       queryFn: createQueryFn(deleteExpense),
-      invalidatesTags: ['Expense'],
+      invalidatesTags: ['Expense', 'Bill'],
     }),
     restoreExpense: build.mutation({
       queryFn: createQueryFn(restoreExpense),
-      invalidatesTags: ['Expense', 'Mood'],
+      invalidatesTags: ['Expense', 'Bill', 'Mood'],
     }),
   }),
 });
