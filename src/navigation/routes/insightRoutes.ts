@@ -1,3 +1,5 @@
+import {ConnectionsScreen} from '@screens/ConnectionsScreen';
+
 import type {ScreenMap} from '../types';
 
 export type InsightRouteParams = {
@@ -5,4 +7,4 @@ export type InsightRouteParams = {
   InsightInbox: undefined;
 };
 
-export const INSIGHT_SCREENS: ScreenMap<InsightRouteParams> = {};
+export const INSIGHT_SCREENS: ScreenMap<InsightRouteParams> = {Connections: ConnectionsScreen};

@@ -1,0 +1,57 @@
+import {AppText} from '@components/atoms/AppText';
+import {ProgressBar} from '@components/atoms/ProgressBar';
+import {Touchable} from '@components/atoms/Touchable';
+import {SIZES} from '@constants/layout';
+import type {ReactNode} from 'react';
+import {StyleSheet, View} from 'react-native';
+
+interface BarRowProps {
+  label: string;
+  /** Lighter text after the label. */
+  detail?: string;
+  valueText: string;
+  /** The length of the bar, from 0 to 1. */
+  fraction: number;
+  tint?: string;
+  leading: ReactNode;
+  onPress(): void;
+}
+
+/** One row of a horizontal bar chart. */
+export function BarRow({label, detail, valueText, fraction, tint, leading, onPress}: BarRowProps) {
+  return (
+    <Touchable
+      aria-label={[label, valueText, detail].filter(Boolean).join(', ')}
+      onPress={onPress}
+      style={styles.row}>
+      {leading}
+      <View style={styles.content}>
+        <View style={styles.texts}>
+          <View style={styles.labels}>
+            <AppText variant="control" numberOfLines={2} style={styles.label}>
+              {label}
+            </AppText>
+            {detail !== undefined && (
+              <AppText variant="caption" color="textSecondary" style={styles.label}>
+                {detail}
+              </AppText>
+            )}
+          </View>
+          <AppText variant="control" align="right" style={styles.value}>
+            {valueText}
+          </AppText>
+        </View>
+        <ProgressBar fraction={fraction} tint={tint} />
+      </View>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {flexDirection: 'row', alignItems: 'center', gap: 12, minHeight: SIZES.touchTarget},
+  content: {flex: 1, gap: 6},
+  texts: {flexDirection: 'row', gap: 8},
+  labels: {flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: 6},
+  label: {flexShrink: 1},
+  value: {maxWidth: '60%'},
+});

@@ -1,0 +1,79 @@
+import type {ExpenseFilter} from '@domain/expenses/expenseList';
+import {sumAmounts} from '@domain/money/statistics';
+import {type DecimalString, MOODS} from '@domain/types';
+import Decimal from 'decimal.js';
+
+export const BREAKDOWN_GROUPS = ['category', 'mood', 'kind'] as const;
+
+export type BreakdownGroup = (typeof BREAKDOWN_GROUPS)[number];
+
+/** A null `key` holds the expenses that have no value for the group. */
+export interface GroupTotal<Key = string | null> {
+  key: Key;
+  total: DecimalString;
+}
+
+/** The spending of `dayCount` days, by group. */
+export interface DayBreakdown {
+  groupTotals: readonly GroupTotal[];
+  dayCount: number;
+}
+
+/** Returns the filter that matches the expenses whose value of `group` is one of `keys`. */
+export function buildGroupFilter(group: BreakdownGroup, keys: (string | null)[]): ExpenseFilter {
+  switch (group) {
+    case 'category':
+      return {categoryIds: keys.filter(key => key !== null)};
+    case 'mood':
+      return {moods: [...MOODS, null].filter(mood => keys.includes(mood))};
+    case 'kind':
+      return {kindIds: keys};
+  }
+}
+
+export function sumTotals(items: readonly {total: DecimalString}[]): DecimalString {
+  return sumAmounts(items.map(({total}) => total)).toFixed();
+}
+
+export function countUnconverted(items: readonly {unconvertedCount: number}[]): number {
+  return items.reduce((sum, {unconvertedCount}) => sum + unconvertedCount, 0);
+}
+
+/** Returns `part / whole` as a number, for a percentage or a bar length. 0 when `whole` is 0. */
+export function calculateShare(part: Decimal.Value, whole: Decimal.Value): number {
+  return new Decimal(whole).isZero() ? 0 : Decimal.div(part, whole).toNumber();
+}
+
+/** Returns the first item with the largest `total`, or null when no total is above 0. */
+export function findLargestTotal<Item extends {total: DecimalString}>(
+  items: readonly Item[],
+): Item | null {
+  return items.reduce<Item | null>(
+    (largest, item) => (new Decimal(item.total).greaterThan(largest?.total ?? 0) ? item : largest),
+    null,
+  );
+}
+
+/** Returns the key of the group that holds more than half of `whole`, or null. */
+export function findMajorityKey<Key>(
+  groupTotals: readonly GroupTotal<Key>[],
+  whole: Decimal.Value,
+): Key | null {
+  const largest = findLargestTotal(groupTotals);
+  return largest && calculateShare(largest.total, whole) > 0.5 ? largest.key : null;
+}
+
+/** Returns the key that accounts for more than half of the difference in daily average, or null. */
+export function findDifferenceKey(higher: DayBreakdown, lower: DayBreakdown): string | null {
+  const subtractAverages = (higherTotal: DecimalString, lowerTotal: DecimalString) =>
+    Decimal.div(higherTotal, higher.dayCount).minus(Decimal.div(lowerTotal, lower.dayCount));
+  const lowerTotals = new Map(lower.groupTotals.map(({key, total}) => [key, total]));
+  const differences = higher.groupTotals.map(({key, total}) => ({
+    key,
+    total: subtractAverages(total, lowerTotals.get(key) ?? '0').toFixed(),
+  }));
+  return findMajorityKey(
+    differences,
+    subtractAverages(sumTotals(higher.groupTotals), sumTotals(lower.groupTotals)),
+  );
+}

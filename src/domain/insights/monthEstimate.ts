@@ -1,0 +1,68 @@
+import {getDayOfMonth} from '@domain/dates/calendarDate';
+import {countDaysInMonth, toCalendarMonth} from '@domain/dates/calendarMonth';
+import {sumAmounts} from '@domain/money/statistics';
+import type {CalendarDate, DailyTotal, DecimalString, SpendingTotal} from '@domain/types';
+import Decimal from 'decimal.js';
+
+import {countUnconverted, sumTotals} from './breakdown';
+import {roundDerivedAmount} from './roundDerivedAmount';
+
+const MIN_RELIABLE_DAY_COUNT = 7;
+
+/** `estimatedTotal` is the sum of the five totals that follow it. */
+export interface MonthEstimate {
+  estimatedTotal: DecimalString;
+  nonBillTotal: DecimalString;
+  /** The remaining days at `dailyAverage`. */
+  projectedTotal: DecimalString;
+  paidBillTotal: DecimalString;
+  dueBillTotal: DecimalString;
+  /** Expenses already recorded for a later day of the month. */
+  postdatedTotal: DecimalString;
+  totalToDate: DecimalString;
+  dailyAverage: DecimalString;
+  elapsedDayCount: number;
+  remainingDayCount: number;
+  /** The expenses and due bills that the estimate omits because they have no exchange rate. */
+  unconvertedCount: number;
+  isEarly: boolean;
+}
+
+/**
+ * Extrapolates only the spending without bill payments, and counts `today` as elapsed.
+ * `monthTotals` holds the days of the month of `today`, and `dueBills` its unpaid occurrences.
+ */
+export function estimateMonthEnd(
+  monthTotals: readonly DailyTotal[],
+  dueBills: Pick<SpendingTotal, 'total' | 'unconvertedCount'>,
+  today: CalendarDate,
+): MonthEstimate {
+  const elapsedDayCount = getDayOfMonth(today);
+  const remainingDayCount = countDaysInMonth(toCalendarMonth(today)) - elapsedDayCount;
+  const elapsedDays = monthTotals.filter(({date}) => date <= today);
+  const totalToDate = sumTotals(elapsedDays);
+  const nonBillTotal = sumAmounts(elapsedDays.map(day => day.nonBillTotal));
+  const projectedTotal = roundDerivedAmount(
+    nonBillTotal.times(remainingDayCount).dividedBy(elapsedDayCount),
+  );
+  const postdatedTotal = sumTotals(monthTotals.filter(({date}) => date > today));
+  return {
+    estimatedTotal: sumAmounts([
+      totalToDate,
+      projectedTotal,
+      dueBills.total,
+      postdatedTotal,
+    ]).toFixed(),
+    nonBillTotal: nonBillTotal.toFixed(),
+    projectedTotal,
+    paidBillTotal: Decimal.sub(totalToDate, nonBillTotal).toFixed(),
+    dueBillTotal: dueBills.total,
+    postdatedTotal,
+    totalToDate,
+    dailyAverage: roundDerivedAmount(nonBillTotal.dividedBy(elapsedDayCount)),
+    elapsedDayCount,
+    remainingDayCount,
+    unconvertedCount: countUnconverted([...monthTotals, dueBills]),
+    isEarly: elapsedDayCount < MIN_RELIABLE_DAY_COUNT,
+  };
+}
