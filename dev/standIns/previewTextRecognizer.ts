@@ -10,15 +10,20 @@ const CANNED_LINES = [
   'TOTAL 24.50',
 ];
 
-/** Runs the real model, unless `?recognizer=canned` or `?recognizer=error`. */
+/**
+ * Runs the real model, unless `?recognizer=` is `canned`, `error` or `slow`, which never answers.
+ * `?lines=A|B` replaces the canned lines.
+ */
 export function createPreviewTextRecognizer(): TextRecognizer {
   return {
     async recognize(imageUri, signal) {
       switch (getUrlParameter('recognizer')) {
         case 'canned':
-          return {lines: CANNED_LINES, confidence: 0.98};
+          return {lines: getUrlParameter('lines')?.split('|') ?? CANNED_LINES, confidence: 0.98};
         case 'error':
           throw new Error('Recognition error, injected by a URL parameter');
+        case 'slow':
+          return new Promise(() => {});
         default: {
           const {createWebTextRecognizer} = await import('./webTextRecognizer');
           return createWebTextRecognizer().recognize(imageUri, signal);

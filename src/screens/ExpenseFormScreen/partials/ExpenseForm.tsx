@@ -4,10 +4,13 @@ import {RowGroup} from '@components/molecules/RowGroup';
 import {SubmitButton} from '@components/molecules/SubmitButton';
 import {StackScreenLayout} from '@components/templates/StackScreenLayout';
 import type {ExpenseDetails, ExpensePrefill} from '@domain/expenses/expenseInput';
+import {faCamera} from '@fortawesome/free-solid-svg-icons/faCamera';
 import {faTrashCan} from '@fortawesome/free-solid-svg-icons/faTrashCan';
+import {useNavigation} from '@react-navigation/native';
 import {AmountField} from '@screens/partials/AmountField';
 import {FormProvider} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
+import {Keyboard} from 'react-native';
 
 import {useExpenseDeletion} from '../useExpenseDeletion';
 import {useExpenseForm} from '../useExpenseForm';
@@ -28,20 +31,33 @@ interface ExpenseFormProps {
 
 export function ExpenseForm({storedExpense, prefill}: ExpenseFormProps) {
   const {t} = useTranslation();
+  const navigation = useNavigation();
   const {form, submitForm, hasSaveError, closeForm} = useExpenseForm(storedExpense, prefill);
   const requestDeletion = useExpenseDeletion(closeForm);
+
+  function openScan() {
+    Keyboard.dismiss();
+    navigation.navigate('ScanReceipt', {openForm: {currency: form.getValues('currency')}});
+  }
+
   return (
     <FormProvider {...form}>
       <StackScreenLayout
         isForm
         title={storedExpense ? t('expenses.edit') : t('expenses.add')}
         headerAction={
-          storedExpense && (
+          storedExpense ? (
             <IconButton
               icon={faTrashCan}
               color="destructive"
               accessibilityLabel={t('expenses.delete')}
-              onPress={() => requestDeletion(storedExpense.id)}
+              onPress={() => requestDeletion(storedExpense)}
+            />
+          ) : (
+            <IconButton
+              icon={faCamera}
+              accessibilityLabel={t('receipts.scan')}
+              onPress={openScan}
             />
           )
         }
