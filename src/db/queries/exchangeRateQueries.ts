@@ -1,4 +1,5 @@
 import type {RateTable} from '@domain/money/conversion';
+import type {CurrencyCode} from '@domain/types';
 
 import type {SqlExecutor} from '../connection';
 import {exchangeRateTable} from '../tables/exchangeRateTable';
@@ -13,6 +14,13 @@ export function createExchangeRateQueries(executor: SqlExecutor) {
         'SELECT json_group_object(currency, rate) AS rates FROM exchangeRates',
       );
       return JSON.parse(row?.rates ?? '{}');
+    },
+
+    async listUsedCurrencies(): Promise<CurrencyCode[]> {
+      const rows = await executor.selectAll<{currency: CurrencyCode}>(
+        'SELECT currency FROM expenses UNION SELECT currency FROM bills',
+      );
+      return rows.map(row => row.currency);
     },
   };
 }
