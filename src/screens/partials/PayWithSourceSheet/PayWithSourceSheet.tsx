@@ -1,81 +1,71 @@
 import {Chip} from '@components/atoms/Chip';
 import {ChipRow} from '@components/atoms/ChipRow';
-import {SubmitButton} from '@components/molecules/SubmitButton';
-import {TextField} from '@components/molecules/TextField';
-import {
-  Sheet,
-  SheetBody,
-  type SheetControlProps,
-  useSheetDiscardGuard,
-} from '@components/organisms/Sheet';
+import {Sheet, type SheetControlProps} from '@components/organisms/Sheet';
 import {PAY_WITH_ICONS} from '@constants/payWithIcons';
-import {MAX_NAME_LENGTH} from '@domain/labels';
-import {PAY_WITH_TYPES, type PayWithType} from '@domain/types';
+import {PAY_WITH_TYPES, type PayWithSource} from '@domain/types';
 import {useNewId} from '@hooks/useNewId';
-import {useSubmit} from '@hooks/useSubmit';
-import {useSavePayWithSourceMutation} from '@store/endpoints/labelEndpoints';
-import {useState} from 'react';
+import {type EditableLabel, LabelNameField, LabelSheetBody} from '@screens/partials/LabelForm';
+import {
+  useRemovePayWithSourceMutation,
+  useSavePayWithSourceMutation,
+} from '@store/endpoints/labelEndpoints';
+import {useController, useForm} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 
+type SourceValues = EditableLabel & Pick<PayWithSource, 'type'>;
+
 interface PayWithSourceSheetProps extends SheetControlProps {
-  onSaved(sourceId: string): void;
+  /** The source to edit. Without it, the sheet adds one. */
+  source?: SourceValues;
+  onSaved?(sourceId: string): void;
 }
 
 export function PayWithSourceSheet({isVisible, ...formProps}: PayWithSourceSheetProps) {
   const {t} = useTranslation();
+  const title = formProps.source ? t('labels.source.edit') : t('labels.source.add');
   return (
-    <Sheet isVisible={isVisible} onClose={formProps.onClose} title={t('labels.source.add')}>
+    <Sheet isVisible={isVisible} onClose={formProps.onClose} title={title}>
       <PayWithSourceForm {...formProps} />
     </Sheet>
   );
 }
 
-function PayWithSourceForm({onClose, onSaved}: Omit<PayWithSourceSheetProps, 'isVisible'>) {
+function PayWithSourceForm({source, onClose, onSaved}: Omit<PayWithSourceSheetProps, 'isVisible'>) {
   const {t} = useTranslation();
-  const id = useNewId();
-  const [name, setName] = useState('');
-  const [type, setType] = useState<PayWithType>('card');
+  const newId = useNewId();
   const [saveSource] = useSavePayWithSourceMutation();
-  useSheetDiscardGuard(name !== '');
-
-  const {submit, error} = useSubmit(async () => {
-    await saveSource({id, name, type}).unwrap();
-    onSaved(id);
-    onClose();
+  const [removeSource] = useRemovePayWithSourceMutation();
+  const form = useForm<SourceValues>({
+    defaultValues: source ?? {id: newId, name: '', type: 'card', archived: false},
   });
-  const isNameMissing = error?.code === 'nameRequired';
+  const {field: typeField} = useController({control: form.control, name: 'type'});
+
+  async function saveValues(values: SourceValues) {
+    await saveSource(values).unwrap();
+    onSaved?.(values.id);
+  }
 
   return (
-    <SheetBody
-      footer={
-        <SubmitButton
-          label={t('common.save')}
-          hasError={error !== null && !isNameMissing}
-          onPress={submit}
-        />
-      }>
-      <TextField
-        label={t('common.name')}
-        background="surfaceMuted"
-        placeholder={t('labels.source.namePlaceholder')}
-        maxLength={MAX_NAME_LENGTH}
-        value={name}
-        onChangeText={setName}
-        errorMessage={isNameMissing && name.trim() === '' ? t('common.nameRequired') : null}
-      />
+    <LabelSheetBody
+      form={form}
+      storedLabel={source}
+      saveLabel={saveValues}
+      removeLabel={id => removeSource(id).unwrap()}
+      onClose={onClose}>
+      <LabelNameField background="surfaceMuted" placeholder={t('labels.source.namePlaceholder')} />
       <ChipRow>
-        {PAY_WITH_TYPES.map(option => (
+        {PAY_WITH_TYPES.map(type => (
           <Chip
-            key={option}
+            key={type}
             role="radio"
-            aria-checked={option === type}
-            variant={option === type ? 'selected' : 'muted'}
-            icon={PAY_WITH_ICONS[option]}
-            label={t(`labels.payWithTypes.${option}`)}
-            onPress={() => setType(option)}
+            aria-checked={type === typeField.value}
+            variant={type === typeField.value ? 'selected' : 'muted'}
+            icon={PAY_WITH_ICONS[type]}
+            label={t(`labels.payWithTypes.${type}`)}
+            onPress={() => typeField.onChange(type)}
           />
         ))}
       </ChipRow>
-    </SheetBody>
+    </LabelSheetBody>
   );
 }

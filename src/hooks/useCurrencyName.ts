@@ -1,0 +1,12 @@
+import type {CurrencyCode} from '@domain/types';
+import {useTranslation} from 'react-i18next';
+import {useMemo} from 'react';
+
+/** Returns a function that names a currency in the current language. */
+export function useCurrencyName(): (currency: CurrencyCode) => string {
+  const {t} = useTranslation();
+  return useMemo(() => {
+    const names: Record<CurrencyCode, string> = t('currencies', {returnObjects: true});
+    return currency => names[currency] ?? currency;
+  }, [t]);
+}

@@ -1,0 +1,15 @@
+import {useVisibility} from './useVisibility';
+import {useState} from 'react';
+
+/** The state of a sheet that edits one item. The item is kept while the sheet slides out. */
+export function useItemSheet<Item>() {
+  const {isVisible, show, hide} = useVisibility();
+  const [item, setItem] = useState<Item>();
+
+  function showItem(selectedItem?: Item) {
+    setItem(selectedItem);
+    show();
+  }
+
+  return {item, isVisible, showItem, hide};
+}
