@@ -6,6 +6,7 @@ type Schedule = Pick<Bill, 'cadence' | 'anchorDate'>;
 type OpenSchedule = Schedule & Pick<Bill, 'nextDueDate'>;
 
 const MONTH_COUNTS = {monthly: 1, quarterly: monthsInQuarter, yearly: monthsInYear};
+const NEARBY_INDEX_OFFSETS = [-3, -2, -1, 0, 1, 2];
 
 function getMonthIndex(date: CalendarDate): number {
   return Number(date.slice(0, 4)) * monthsInYear + Number(date.slice(5, 7));
@@ -74,4 +75,16 @@ export function findSettledDueDate(
   const isLaterNearer =
     countDaysBetween(paymentDate, laterDueDate) < countDaysBetween(earlierDueDate, paymentDate);
   return isLaterNearer ? laterDueDate : earlierDueDate;
+}
+
+/** Returns the open occurrence and the closed ones around `dueDate`, latest first. */
+export function listSettleableDueDates(
+  schedule: OpenSchedule,
+  dueDate: CalendarDate,
+): CalendarDate[] {
+  const index = findOccurrenceIndex(schedule, dueDate);
+  const closedDueDates = NEARBY_INDEX_OFFSETS.map(offset =>
+    getDueDateAt(schedule, index + offset),
+  ).filter(date => date < schedule.nextDueDate);
+  return [...new Set([schedule.nextDueDate, dueDate, ...closedDueDates])].sort().reverse();
 }

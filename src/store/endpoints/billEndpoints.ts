@@ -1,7 +1,12 @@
 import {advanceBill, listBillIdsToAdvance} from '@useCases/bills/advanceBill';
 import {deleteBill, restoreBill} from '@useCases/bills/deleteBill';
 import {loadBillDetails} from '@useCases/bills/loadBillDetails';
-import {listBills, listPaymentCandidates, loadBillsSummary} from '@useCases/bills/loadBills';
+import {
+  listBills,
+  listPaymentCandidates,
+  loadBill,
+  loadBillsSummary,
+} from '@useCases/bills/loadBills';
 import {markBillPaid} from '@useCases/bills/markBillPaid';
 import {saveBill} from '@useCases/bills/saveBill';
 import {skipOccurrence, undoSkipOccurrence} from '@useCases/bills/skipOccurrence';
@@ -13,6 +18,7 @@ const PAYMENT_TAGS = ['Bill', 'Expense'] as const;
 
 export const {
   useListBillsQuery,
+  useLoadBillQuery,
   useLoadBillsSummaryQuery,
   useLoadBillDetailsQuery,
   useLazyListPaymentCandidatesQuery,
@@ -29,6 +35,8 @@ export const {
 } = api.injectEndpoints({
   endpoints: build => ({
     listBills: build.query({queryFn: createQueryFn(listBills), providesTags: ['Bill']}),
+    // It supplies the initial values of a form, so it is read once for each visit.
+    loadBill: build.query({queryFn: createQueryFn(loadBill), keepUnusedDataFor: 0}),
     loadBillsSummary: build.query({
       queryFn: createQueryFn(loadBillsSummary),
       providesTags: [...PAYMENT_TAGS, 'Rate', 'Settings'],

@@ -29,6 +29,10 @@ export async function loadBillsSummary(
   };
 }
 
+export function loadBill({repository}: Services, billId: string): Promise<Bill> {
+  return repository.bills.getById(billId);
+}
+
 /** Returns every bill by next due date, without its payments. */
 export function listBills({repository}: Services): Promise<Bill[]> {
   return repository.bills.listByDueDate();

@@ -1,0 +1,1 @@
+export {useBillPaymentSheet} from './useBillPaymentSheet';
