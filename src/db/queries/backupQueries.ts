@@ -1,34 +1,90 @@
+import {
+  ARCHIVED_TABLE_NAMES,
+  type EntityRows,
+  type EntityTableName,
+  type RowCounts,
+  USER_TABLE_NAMES,
+} from '@domain/backup/archivedTables';
 import type {PendingChanges} from '@domain/backup/backupStatus';
+import type {Entity, Timestamp} from '@domain/types';
 
 import type {SqlExecutor} from '../connection';
+import {JSON_LIST} from '../sqlFragments';
+import {ENTITY_TABLES} from './backupEntityTables';
+import {createBackupHistoryQueries} from './backupHistoryQueries';
+import {createBackupReferenceQueries} from './backupReferenceQueries';
+import {createEntityQueries, selectRows} from './entityQueries';
 
-const EDITED_TABLE_NAMES = [
-  'categories',
-  'spendingKinds',
-  'payWithSources',
-  'exchangeRates',
-  'bills',
-  'moodEntries',
-  'journalEntries',
-  'receipts',
-  'expenses',
-];
+export type RowVersion = [id: string, updatedAt: Timestamp];
 
+/** A combined entry stays `conflict` after a backup, so its version tells whether it is in one. */
+const IS_ENTRY_PENDING = `(syncState = 'pending' OR NOT EXISTS (
+  SELECT 1 FROM journalVersions WHERE id = journalEntries.id AND updatedAt = journalEntries.updatedAt
+))`;
+
+/** `syncState <> 'clean'` selects the partial index of each table. */
 const PENDING_CHANGE_SELECTS = [
-  "SELECT count(*) AS rowCount, min(deletedAt) AS oldestAt FROM tombstones WHERE syncState = 'pending'",
-  ...EDITED_TABLE_NAMES.map(
-    tableName => `SELECT count(*), min(updatedAt) FROM ${tableName} WHERE syncState = 'pending'`,
+  `SELECT count(*) AS rowCount, min(deletedAt) AS oldestAt FROM tombstones INDEXED BY tombstonesPendingChanges
+  WHERE syncState <> 'clean' AND tableName IN ${JSON_LIST}`,
+  ...USER_TABLE_NAMES.map(
+    tableName => `SELECT count(*), min(updatedAt) FROM ${tableName}
+    WHERE syncState <> 'clean' AND ${tableName === 'journalEntries' ? IS_ENTRY_PENDING : 'true'}`,
   ),
 ];
 
+const ROW_COUNT_COLUMNS = ARCHIVED_TABLE_NAMES.map(
+  name => `(SELECT count(*) FROM ${name}) AS ${name}`,
+);
+
 export function createBackupQueries(executor: SqlExecutor) {
   return {
-    async getPendingChanges(): Promise<PendingChanges> {
-      const row = await executor.selectFirst<PendingChanges>(
+    ...createBackupHistoryQueries(executor),
+    ...createBackupReferenceQueries(executor),
+
+    getPendingChanges: () =>
+      executor.selectFirst(
         `SELECT sum(rowCount) AS pendingChangeCount, min(oldestAt) AS oldestPendingAt
         FROM (${PENDING_CHANGE_SELECTS.join(' UNION ALL ')})`,
-      );
-      return row ?? {pendingChangeCount: 0, oldestPendingAt: null};
+        [JSON.stringify(USER_TABLE_NAMES)],
+      ) as Promise<PendingChanges>,
+
+    countRows: () =>
+      executor.selectFirst(`SELECT ${ROW_COUNT_COLUMNS.join(', ')}`) as Promise<RowCounts>,
+
+    getTableQueries: <Name extends EntityTableName>(tableName: Name) =>
+      createEntityQueries<EntityRows[Name]>(executor, ENTITY_TABLES[tableName]),
+
+    /** Returns the rows that were inserted after the row `previousId`, or from the start for null. */
+    listRowsAfter: <Name extends EntityTableName>(
+      tableName: Name,
+      previousId: string | null,
+      rowCount: number,
+    ) =>
+      selectRows<EntityRows[Name]>(
+        executor,
+        ENTITY_TABLES[tableName],
+        `WHERE rowid > ifnull((SELECT rowid FROM ${tableName} WHERE id = ?), 0) ORDER BY rowid LIMIT ?`,
+        [previousId, rowCount],
+      ),
+
+    /** Like `listByIds`, without the content of the rows. */
+    listRowStamps: (tableName: EntityTableName, ids: readonly string[]) =>
+      executor.selectAll<Entity>(
+        `SELECT id, updatedAt, syncState FROM ${tableName} WHERE id IN ${JSON_LIST}`,
+        [JSON.stringify(ids)],
+      ),
+
+    async listReceiptIds(): Promise<Set<string>> {
+      const rows = await executor.selectAll<{id: string}>('SELECT id FROM receipts');
+      return new Set(rows.map(row => row.id));
     },
+
+    /** Leaves a row pending when it has been edited since `versions` were read. */
+    markRowsClean: (tableName: EntityTableName, versions: readonly RowVersion[]) =>
+      executor.execute(
+        `UPDATE ${tableName} SET syncState = 'clean' FROM json_each(?)
+        WHERE ${tableName}.id = value ->> 0 AND updatedAt = value ->> 1 AND syncState = 'pending'`,
+        [JSON.stringify(versions)],
+      ),
   };
 }

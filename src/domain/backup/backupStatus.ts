@@ -1,5 +1,7 @@
-import {countDaysBetween, toCalendarDate} from '@domain/dates/calendarDate';
+import {countDaysBetween} from '@domain/dates/calendarDate';
 import type {CalendarDate, Timestamp} from '@domain/types';
+
+import type {RowCounts} from './archivedTables';
 
 const SUGGESTION_DELAY_DAYS = 14;
 
@@ -13,10 +15,11 @@ export interface BackupStatus extends PendingChanges {
   lastBackupAt: Timestamp | null;
 }
 
+export interface BackupOverview extends BackupStatus {
+  rowCounts: RowCounts;
+}
+
 /** Returns true once a change has been pending for 14 days. */
-export function isBackupSuggested({oldestPendingAt}: PendingChanges, today: CalendarDate): boolean {
-  return (
-    oldestPendingAt !== null &&
-    countDaysBetween(toCalendarDate(new Date(oldestPendingAt)), today) >= SUGGESTION_DELAY_DAYS
-  );
+export function isBackupSuggested(oldestPendingDate: CalendarDate, today: CalendarDate): boolean {
+  return countDaysBetween(oldestPendingDate, today) >= SUGGESTION_DELAY_DAYS;
 }

@@ -7,6 +7,13 @@ export const BACKUP_STATEMENTS = [
     syncState TEXT NOT NULL,
     PRIMARY KEY (tableName, id)
   ) STRICT, WITHOUT ROWID`,
-  "CREATE INDEX tombstonesPendingChanges ON tombstones (deletedAt) WHERE syncState = 'pending'",
+  "CREATE INDEX tombstonesPendingChanges ON tombstones (tableName, deletedAt) WHERE syncState <> 'clean'",
+  // The exported and imported states of each journal entry. They tell an edit of a text from a
+  // text that was written independently on another phone.
+  `CREATE TABLE journalVersions (
+    id TEXT NOT NULL,
+    updatedAt TEXT NOT NULL,
+    PRIMARY KEY (id, updatedAt)
+  ) STRICT, WITHOUT ROWID`,
   'CREATE TABLE metadata (key TEXT NOT NULL PRIMARY KEY, value TEXT NOT NULL) STRICT, WITHOUT ROWID',
 ];

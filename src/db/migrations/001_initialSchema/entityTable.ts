@@ -7,7 +7,7 @@ export function buildEntityTableStatements(tableName: string, columns: string): 
       syncState TEXT NOT NULL,
       ${columns}
     ) STRICT`,
-    `CREATE INDEX ${tableName}PendingChanges ON ${tableName} (updatedAt) WHERE syncState = 'pending'`,
+    `CREATE INDEX ${tableName}PendingChanges ON ${tableName} (updatedAt) WHERE syncState <> 'clean'`,
     `CREATE TRIGGER ${tableName}ClearTombstone AFTER INSERT ON ${tableName} BEGIN
       DELETE FROM tombstones WHERE tableName = '${tableName}' AND id = NEW.id;
     END`,

@@ -1,0 +1,69 @@
+import {OTHER_CATEGORY_ID} from '@data/builtInLabels';
+import type {EntityTableName} from '@domain/backup/archivedTables';
+import {EPOCH_TIMESTAMP} from '@domain/entity';
+
+import type {SqlExecutor} from '../connection';
+import {LATER_TIMESTAMP} from '../sqlFragments';
+
+/** The tables whose rows a merge keeps while they are in use, with the ids that are. */
+const USED_ID_SELECTS: Partial<Record<EntityTableName, string>> = {
+  categories: 'SELECT categoryId FROM expenses UNION SELECT categoryId FROM bills',
+  spendingKinds: 'SELECT kindId FROM expenses',
+  payWithSources: 'SELECT payWithId FROM expenses',
+  receipts: 'SELECT receiptId FROM expenses WHERE receiptId IS NOT NULL',
+};
+
+function buildLatestMoodSql(dateColumn: string): string {
+  return `(SELECT id FROM moodEntries WHERE date = ${dateColumn} ORDER BY createdAt DESC, id DESC)`;
+}
+
+const JOURNAL_ENTRY_OF_DAY = '(SELECT id FROM journalEntries WHERE date = localDate)';
+
+/**
+ * The queries that keep references valid in a merge. A corrected choice of the user advances
+ * `updatedAt` by 1 ms, which is the same in both journals and loses to any later edit.
+ */
+export function createBackupReferenceQueries(executor: SqlExecutor) {
+  return {
+    /** Returns those of `ids` that must stay in `tableName`, because an expense or bill uses them. */
+    async filterUsedIds(tableName: EntityTableName, ids: readonly string[]): Promise<Set<string>> {
+      const usedIdSelect = USED_ID_SELECTS[tableName];
+      if (!usedIdSelect || ids.length === 0) {
+        return new Set();
+      }
+      const rows = await executor.selectAll<{value: string}>(
+        `SELECT value FROM json_each(?) WHERE value IN (${usedIdSelect})`,
+        [JSON.stringify(ids)],
+      );
+      return new Set(rows.map(row => row.value));
+    },
+
+    async replaceMissingCategories(): Promise<void> {
+      for (const tableName of ['expenses', 'bills']) {
+        await executor.execute(
+          `UPDATE ${tableName} SET categoryId = ?, updatedAt = ${LATER_TIMESTAMP}
+          WHERE categoryId NOT IN (SELECT id FROM categories)`,
+          [OTHER_CATEGORY_ID, EPOCH_TIMESTAMP],
+        );
+      }
+    },
+
+    /** Links the expenses, moods and journal entry of each day, whichever journal they came from. */
+    async relinkDays(): Promise<void> {
+      await executor.execute(
+        `UPDATE expenses
+        SET moodEntryId = ${buildLatestMoodSql('localDate')}, updatedAt = ${LATER_TIMESTAMP}
+        WHERE moodEntryId IS NOT NULL AND moodEntryId NOT IN (SELECT id FROM moodEntries)`,
+        [EPOCH_TIMESTAMP],
+      );
+      await executor.execute(
+        `UPDATE expenses SET journalEntryId = ${JOURNAL_ENTRY_OF_DAY}
+        WHERE NOT isJournalUnlinked AND journalEntryId IS NOT ${JOURNAL_ENTRY_OF_DAY}`,
+      );
+      const latestMood = buildLatestMoodSql('journalEntries.date');
+      await executor.execute(
+        `UPDATE journalEntries SET moodEntryId = ${latestMood} WHERE moodEntryId IS NOT ${latestMood}`,
+      );
+    },
+  };
+}

@@ -1,0 +1,36 @@
+import type {ArchivedRows, ArchivedTableName} from '@domain/backup/archivedTables';
+import {BYTES_PER_MEGABYTE} from '@domain/fileSize';
+import type {Settings} from '@domain/settings';
+import type {Timestamp} from '@domain/types';
+import {utf8fromStringLoose} from '@exodus/bytes/utf8.js';
+
+export const ARCHIVE_FORMAT = 'spentiment-backup';
+export const ARCHIVE_FORMAT_VERSION = 1;
+
+/** Bounds the text that an import holds in memory. A photo needs about a fiftieth of it. */
+export const MAX_RECORD_LENGTH = 16 * BYTES_PER_MEGABYTE;
+
+export interface ArchiveHeader {
+  createdAt: Timestamp;
+  journalId: string;
+  lastRateRefreshAt: Timestamp | null;
+  settings: Settings;
+}
+
+/** Some rows of one table. */
+export type TableRecord<Name extends ArchivedTableName = ArchivedTableName> = {
+  [Table in Name]: {type: 'rows'; table: Table; rows: ArchivedRows[Table][]};
+}[Name];
+
+export interface PhotoRecord {
+  type: 'photo';
+  receiptId: string;
+  base64: string;
+}
+
+export type ContentRecord = TableRecord | PhotoRecord;
+
+/** Compares lengths, because the native encoder is many times faster than a regular expression. */
+export function isAscii(text: string): boolean {
+  return utf8fromStringLoose(text).length === text.length;
+}
