@@ -1,3 +1,6 @@
+import {CreateBackupScreen} from '@screens/CreateBackupScreen';
+import {RestoreBackupScreen} from '@screens/RestoreBackupScreen';
+
 import type {ScreenMap} from '../types';
 
 export type BackupRouteParams = {
@@ -5,4 +8,7 @@ export type BackupRouteParams = {
   RestoreBackup: undefined;
 };
 
-export const BACKUP_SCREENS: ScreenMap<BackupRouteParams> = {};
+export const BACKUP_SCREENS: ScreenMap<BackupRouteParams> = {
+  CreateBackup: CreateBackupScreen,
+  RestoreBackup: RestoreBackupScreen,
+};

@@ -1,0 +1,2 @@
+export * from './BackupGroupRow';
+export * from './backupGroups';
