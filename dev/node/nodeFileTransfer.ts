@@ -3,13 +3,20 @@ import path from 'node:path';
 import {fileURLToPath, pathToFileURL} from 'node:url';
 
 import {assertFileSize} from '@domain/fileSize';
-import type {ExportedFile, FileTransfer, TransferResult} from '@services/FileTransfer';
+import type {ExportedFile, FileTransfer, PickedFile, TransferResult} from '@services/FileTransfer';
 
 export interface NodeFileTransfer extends FileTransfer {
   /** The path of each shared or saved file, oldest first. */
   exportedFilePaths: string[];
   /** Sets the file that `pickFile` returns. Until then, `pickFile` reports a cancellation. */
   setPickedFilePath(filePath: string): void;
+}
+
+/** Rejects with AppError `fileTooLarge` above `maxByteCount`, as the document picker does. */
+export async function describeFile(filePath: string, maxByteCount: number): Promise<PickedFile> {
+  const {size: byteCount} = await stat(filePath);
+  assertFileSize(byteCount, maxByteCount);
+  return {uri: pathToFileURL(filePath).href, name: path.basename(filePath), byteCount};
 }
 
 /** Shares and saves by copying into `outputDirectory`. */
@@ -30,18 +37,8 @@ export function createNodeFileTransfer(outputDirectory: string): NodeFileTransfe
     setPickedFilePath(filePath) {
       pickedFilePath = filePath;
     },
-    async pickFile(maxByteCount) {
-      if (pickedFilePath === null) {
-        return null;
-      }
-      const {size: byteCount} = await stat(pickedFilePath);
-      assertFileSize(byteCount, maxByteCount);
-      return {
-        uri: pathToFileURL(pickedFilePath).href,
-        name: path.basename(pickedFilePath),
-        byteCount,
-      };
-    },
+    pickFile: async maxByteCount =>
+      pickedFilePath === null ? null : describeFile(pickedFilePath, maxByteCount),
     shareFile: copyToOutputDirectory,
     saveFile: copyToOutputDirectory,
   };
