@@ -14,11 +14,13 @@ import {
 const IR_VERSION = 9;
 /** The first operator set that has AffineGrid. */
 const OPSET_VERSION = 20;
+/** Limits the contrast gain, so that noise in an empty area is not amplified into text. */
+const MIN_CONTRAST_RANGE = 32;
 
 /**
  * Builds the graph that resamples a rotated rectangle of a photo into the input format of both
- * networks: three planes in [-1, 1]. It reads one channel of a window around the rectangle, given as
- * (y, x, channel), and copies the result to every plane.
+ * networks: three planes with their contrast stretched to [-1, 1]. It reads one channel of a window
+ * around the rectangle, given as (y, x, channel), and copies the result to every plane.
  */
 export function buildCropModel(): onnx.ModelProto {
   return onnx.ModelProto.create({
@@ -35,7 +37,8 @@ export function buildCropModel(): onnx.ModelProto {
       ],
       initializer: [
         createInt32Vector('windowAxes', [1, 2, 3]),
-        createFloatVector('byteScale', [2 / 255]),
+        createFloatVector('minRange', [MIN_CONTRAST_RANGE]),
+        createFloatVector('two', [2]),
         createFloatVector('one', [1]),
       ],
       node: [
@@ -45,7 +48,12 @@ export function buildCropModel(): onnx.ModelProto {
         createNode('Cast', ['outputShape'], 'shape', {to: INT64}),
         createNode('AffineGrid', ['transform', 'shape'], 'grid'),
         createNode('GridSample', ['plane', 'grid'], 'samples', {padding_mode: 'border'}),
-        createNode('Mul', ['samples', 'byteScale'], 'scaledSamples'),
+        createNode('ReduceMin', ['samples'], 'minimum'),
+        createNode('Sub', ['samples', 'minimum'], 'shiftedSamples'),
+        createNode('ReduceMax', ['shiftedSamples'], 'range'),
+        createNode('Max', ['range', 'minRange'], 'clampedRange'),
+        createNode('Div', ['two', 'clampedRange'], 'gain'),
+        createNode('Mul', ['shiftedSamples', 'gain'], 'scaledSamples'),
         createNode('Sub', ['scaledSamples', 'one'], 'normalizedSamples'),
         createNode('Expand', ['normalizedSamples', 'shape'], 'x'),
       ],

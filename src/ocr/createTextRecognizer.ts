@@ -1,112 +1,48 @@
 import type {RecognizedText, TextRecognizer} from '@services/TextRecognizer';
 
-import {getMeanConfidence, type Transcription} from './ctc';
-import {alignAngle, type Box, expandBox, getBoundingBox, getCorners, type Size} from './geometry';
-import {createImageReader, getDetectionScale, type ImageReader} from './imageReader';
-import type {OcrRuntime} from './OcrRuntime';
+import {detectLayout, refineLayout} from './detectLayout';
+import {createImageReader} from './imageReader';
+import {createModelRunner, type ModelRunner} from './modelRunner';
+import type {DecodedImage, OcrRuntime} from './OcrRuntime';
 import {joinIntoLines} from './rows';
-import {getDominantAngle} from './textBoxes';
-import {calculateWeightedMean} from './weightedMean';
+import {getMeanConfidence, type TranscribedLayout, transcribeLayout} from './transcribeLayout';
 
-/** Detection is repeated on the text region when it is tilted or can be magnified this much. */
-const MAX_TILT = (10 * Math.PI) / 180;
-const MIN_MAGNIFICATION = 1.4;
-const ORIENTATION_SAMPLE_COUNT = 4;
-/** Inverted text is never read with this confidence. */
-const UPRIGHT_CONFIDENCE = 0.9;
-const MIN_FRAGMENT_CONFIDENCE = 0.5;
+/** Below this, the detector has probably merged lines of small print into unreadable boxes. */
+const MIN_PAGE_CONFIDENCE = 0.85;
+const MIN_BOX_CONFIDENCE = 0.5;
 
-interface TextLayout {
-  boxes: Box[];
-  /** The reading direction. */
-  angle: number;
-}
-
-type TranscribedBox = Box & Transcription;
-
-function rotateHalfTurn<Shape extends {angle: number}>(shape: Shape): Shape {
-  return {...shape, angle: shape.angle + Math.PI};
-}
-
-/** Finds the text. The detector cannot tell upright from inverted, so `angle` may be off by 180°. */
-async function detectLayout(reader: ImageReader, {width, height}: Size): Promise<TextLayout> {
-  const frame = {x: width / 2, y: height / 2, width, height, angle: 0};
-  const boxes = await reader.detectBoxes(frame);
-  const angle = getDominantAngle(boxes);
-  if (boxes.length === 0) {
-    return {boxes, angle};
+async function transcribeImage(
+  runner: ModelRunner,
+  image: DecodedImage,
+): Promise<TranscribedLayout> {
+  const reader = createImageReader(runner, image);
+  const page = await transcribeLayout(reader, await detectLayout(reader, image));
+  const confidence = getMeanConfidence(page.boxes);
+  if (page.boxes.length === 0 || confidence >= MIN_PAGE_CONFIDENCE) {
+    return page;
   }
-  const lineHeight = calculateWeightedMean(
-    boxes,
-    box => box.height,
-    box => box.width,
-  );
-  const region = expandBox(getBoundingBox(boxes.flatMap(getCorners), angle), 2 * lineHeight);
-  const magnification = getDetectionScale(region) / getDetectionScale(frame);
-  if (Math.abs(angle) <= MAX_TILT && magnification < MIN_MAGNIFICATION) {
-    return {boxes, angle};
-  }
-  const regionBoxes = await reader.detectBoxes(region);
-  return {boxes: regionBoxes, angle: alignAngle(getDominantAngle(regionBoxes), angle)};
+  const refinedPage = await transcribeLayout(reader, await refineLayout(reader, page));
+  return getMeanConfidence(refinedPage.boxes) > confidence ? refinedPage : page;
 }
 
-async function transcribeBoxes(reader: ImageReader, boxes: Box[]): Promise<TranscribedBox[]> {
-  const transcribedBoxes = [];
-  for (const box of boxes) {
-    transcribedBoxes.push({...box, ...(await reader.transcribeBox(box))});
-  }
-  return transcribedBoxes;
-}
-
-/** Reads `samples` in the direction that gives the higher confidence. */
-async function detectOrientation(reader: ImageReader, samples: Box[]) {
-  const getScore = (boxes: TranscribedBox[]) =>
-    calculateWeightedMean(
-      boxes,
-      box => box.confidence,
-      box => box.width,
-    );
-  const upright = await transcribeBoxes(reader, samples);
-  if (getScore(upright) < UPRIGHT_CONFIDENCE) {
-    const inverted = await transcribeBoxes(reader, samples.map(rotateHalfTurn));
-    if (getScore(inverted) > getScore(upright)) {
-      return {isInverted: true, transcribedSamples: inverted};
-    }
-  }
-  return {isInverted: false, transcribedSamples: upright};
-}
-
-async function readLines(reader: ImageReader, layout: TextLayout): Promise<RecognizedText> {
-  const boxesByWidth = [...layout.boxes].sort((a, b) => b.width - a.width);
-  // The widest boxes are often rules of dashes or asterisks, which read the same both ways.
-  const samples = boxesByWidth.splice(
-    Math.floor(boxesByWidth.length / 5),
-    ORIENTATION_SAMPLE_COUNT,
-  );
-  const {isInverted, transcribedSamples} = await detectOrientation(reader, samples);
-  const remainingBoxes = await transcribeBoxes(
-    reader,
-    isInverted ? boxesByWidth.map(rotateHalfTurn) : boxesByWidth,
-  );
-  const fragments = [...transcribedSamples, ...remainingBoxes].filter(
-    ({text, confidence}) => text !== '' && confidence >= MIN_FRAGMENT_CONFIDENCE,
-  );
-  return {
-    lines: joinIntoLines(fragments, (isInverted ? rotateHalfTurn(layout) : layout).angle),
-    confidence: getMeanConfidence(fragments),
-  };
+function extractText({boxes, angle}: TranscribedLayout): RecognizedText {
+  const legibleBoxes = boxes.filter(box => box.text !== '' && box.confidence >= MIN_BOX_CONFIDENCE);
+  return {lines: joinIntoLines(legibleBoxes, angle), confidence: getMeanConfidence(legibleBoxes)};
 }
 
 /** The models occupy memory only while `recognize` runs. */
 export function createTextRecognizer(runtime: OcrRuntime): TextRecognizer {
   return {
     async recognize(imageUri, signal) {
-      const image = await runtime.decodeImage(imageUri);
-      const reader = createImageReader(runtime, image, signal);
+      const runner = createModelRunner(runtime, signal);
       try {
-        return await readLines(reader, await detectLayout(reader, image));
+        const [image] = await Promise.all([
+          runtime.decodeImage(imageUri),
+          runner.loadModel('detection'),
+        ]);
+        return extractText(await transcribeImage(runner, image));
       } finally {
-        await reader.releaseSessions();
+        await runner.releaseModels();
       }
     },
   };

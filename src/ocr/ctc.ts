@@ -1,11 +1,9 @@
-import {calculateWeightedMean} from './weightedMean';
-
 const BLANK_CODE_POINT = 0;
 /**
  * Between words the model often ranks the blank first and the space second. A space is restored
  * where its probabilities over the gap add up to this, but only beside a letter, never in a number.
  */
-const MIN_SPACE_PROBABILITY = 0.15;
+const MIN_SPACE_PROBABILITY = 0.1;
 const LETTER = /[a-z]/i;
 
 export interface Transcription {
@@ -49,12 +47,4 @@ export function decodeCtc({
     text: text.normalize('NFKC').replace(/ +/g, ' ').trim(),
     confidence: probabilitySum / Math.max(1, characterCount),
   };
-}
-
-export function getMeanConfidence(transcriptions: Transcription[]): number {
-  return calculateWeightedMean(
-    transcriptions,
-    ({confidence}) => confidence,
-    ({text}) => text.length,
-  );
 }

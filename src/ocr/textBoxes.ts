@@ -3,7 +3,7 @@ import {alignAngle, type Box, expandBox, getBoundingBox, type Point} from './geo
 import {calculateWeightedMean} from './weightedMean';
 
 /** The detector marks a shrunken core of each line. This ratio restores the full outline. */
-const UNCLIP_RATIO = 1.6;
+const UNCLIP_RATIO = 1.8;
 const MIN_CORE_SIDE = 3;
 /** The principal axis of a less elongated box says little about the direction of its text. */
 const MIN_ELONGATION = 3;
