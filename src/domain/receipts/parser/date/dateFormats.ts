@@ -23,7 +23,8 @@ const DAY = `${NUMBER}(?:st|nd|rd|th|er)?`;
 const FULL_YEAR = '(20\\d\\d)';
 const YEAR = '(20\\d\\d|\\d\\d)';
 const MONTH_NAME = `(?<![a-z])(${[...MONTH_NUMBERS.keys()].join('|')})(?![a-z])`;
-const SEPARATOR = ' ?[/.-] ?';
+/** Specks beside a separator are read as punctuation. */
+const SEPARATOR = '[ .,:]?[/.-][ .,:]?';
 const WORD_SEPARATOR = "(?: del? |[ ,.'/-]{0,3})";
 const START = '(?<!\\d[/.]?)';
 /** A time may follow without a space, as in `05-18-201911:19`. */
@@ -52,6 +53,10 @@ const DATE_FORMATS: Record<string, DateFormat> = {
     ),
     orders: ['monthFirst'],
   },
+  monthNameAndApostrophe: {
+    pattern: new RegExp(`${MONTH_NAME}${WORD_SEPARATOR}${DAY} ?['’′] ?(\\d\\d)${END}`, 'g'),
+    orders: ['monthFirst'],
+  },
   dayAndMonthName: {
     pattern: new RegExp(
       `${START}${DAY}${WORD_SEPARATOR}${MONTH_NAME}${WORD_SEPARATOR}${YEAR}${END}`,
@@ -60,7 +65,7 @@ const DATE_FORMATS: Record<string, DateFormat> = {
     orders: ['dayFirst'],
   },
   monthNameAndShortYear: {
-    pattern: new RegExp(`${MONTH_NAME}${WORD_SEPARATOR}${DAY}[ ,.'’/-]{1,3}(\\d\\d)${END}`, 'g'),
+    pattern: new RegExp(`${MONTH_NAME}${WORD_SEPARATOR}${DAY}[ ,./-]{1,3}(\\d\\d)${END}`, 'g'),
     orders: ['monthFirst'],
   },
   shortYearWithSlashes: {

@@ -43,6 +43,7 @@ const DATE_RULES: ScoringRules<DateCandidate> = {
     appliesTo: ({match}) => !match.isDamaged && match.parts.some(part => part.length === 4),
   },
   repeated: {weight: 1, appliesTo: ({occurrenceCount}) => occurrenceCount > 1},
+  inAddress: {weight: -0.5, appliesTo: ({line}) => hasKeyword(line, 'address')},
   expiryLabel: {weight: -4, appliesTo: ({line}) => hasKeyword(line, 'expiry')},
   future: {weight: -6, appliesTo: ({ageDays}) => ageDays < -MAX_DAYS_AHEAD},
   implausiblyOld: {weight: -5, appliesTo: ({ageDays}) => ageDays > MAX_AGE_DAYS},

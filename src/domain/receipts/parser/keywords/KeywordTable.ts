@@ -17,8 +17,9 @@ export type KeywordKind =
   | 'includedTax'
   /** Heads the table that repeats the sale by tax rate. */
   | 'taxSummary'
-  /** Labels an amount that is not part of the sale: savings, points, a suggested tip. */
+  /** Labels an amount that is not part of the sale: savings, points, a card's balance. */
   | 'informational'
+  | 'tipSuggestion'
   | 'date'
   /** Labels a date that is not the day of the sale. */
   | 'expiry'
@@ -30,6 +31,8 @@ export type KeywordKind =
   | 'address'
   /** Labels a telephone, registration or tax number. */
   | 'contact'
+  /** Labels a value in the header, as in "Table 4", but can also be part of a name. */
+  | 'fieldLabel'
   /** Other header text that is not a name. */
   | 'boilerplate';
 

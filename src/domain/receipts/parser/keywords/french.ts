@@ -24,7 +24,8 @@ export const FRENCH_KEYWORDS: KeywordTable = {
     epicerie, librairie`,
   address: 'rue, place, chemin, quai, route, bd, av, cedex',
   contact: 'siret, siren, rcs, naf',
-  boilerplate: 'facture, addition, merci, bienvenue, caisse',
+  boilerplate: 'facture, addition, merci, bienvenue',
+  fieldLabel: 'table, caisse, commande',
   months: `janvier janv, fevrier fevr fev, mars, avril avr, mai, juin, juillet juil, aout,
     septembre, octobre, novembre, decembre`,
 };

@@ -25,8 +25,8 @@ export const GERMAN_KEYWORDS: KeywordTable = {
     tankstelle, ag`,
   address: 'strasse, strabe, str, platz, allee, gasse, weg',
   contact: 'telefon, ust id, uid, steuernummer, st nr',
-  boilerplate: `rechnung, quittung, kassenbon, beleg, bon, danke, vielen dank, willkommen,
-    tisch, kasse, offnungszeiten`,
+  fieldLabel: 'bon, tisch, kasse, filiale',
+  boilerplate: 'rechnung, quittung, kassenbon, beleg, danke, vielen dank, willkommen',
   months: `januar janner, februar, marz mrz, april, mai, juni, juli, august, september,
     oktober okt, november, dezember dez`,
 };

@@ -24,7 +24,8 @@ export const ITALIAN_KEYWORDS: KeywordTable = {
     supermercato`,
   address: 'via, viale, piazza, corso',
   contact: 'p iva, partita iva, cod fisc',
-  boilerplate: 'scontrino, documento, ricevuta, fattura, di vendita, grazie, benvenuti, tavolo',
+  boilerplate: 'scontrino, documento, ricevuta, fattura, di vendita, grazie, benvenuti',
+  fieldLabel: 'tavolo, cassa',
   months: `gennaio gen, febbraio, marzo, aprile, maggio mag, giugno giu, luglio lug, agosto,
     settembre set, ottobre ott, novembre, dicembre`,
 };

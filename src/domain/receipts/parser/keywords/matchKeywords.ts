@@ -4,6 +4,7 @@ import {listKeywords} from './keywordTables';
 /** A keyword of this length is distinctive enough to match loosely. */
 const MIN_LOOSE_LENGTH = 5;
 const WORD_START = '(?<![a-z])';
+const ABBREVIATION_START = '(?<![a-z.])';
 const WORD_END = '(?![a-z])';
 
 /** For each letter, what recognition returns for it. */
@@ -20,7 +21,7 @@ const GLYPH_CONFUSIONS: Record<string, string> = {
   s: '[s5]',
   t: '[tli1]',
   u: '[uv]',
-  v: '[vu]',
+  v: '[vuy]',
 };
 const PUNCTUATION_PATTERNS: Record<string, string> = {' ': '[ .,:-]{0,3}', '.': '(?:\\. ?|$)'};
 
@@ -37,7 +38,7 @@ function expandCharacters(keyword: string, confusions: Record<string, string>): 
 function buildKeywordPattern(keyword: string): string {
   const strictPattern = expandCharacters(keyword, DIGIT_CONFUSIONS).join('');
   if (keyword.replace(/[^a-z]/g, '').length < MIN_LOOSE_LENGTH) {
-    return WORD_START + strictPattern + WORD_END;
+    return (keyword.includes('.') ? ABBREVIATION_START : WORD_START) + strictPattern + WORD_END;
   }
   return `${strictPattern}|${WORD_START}${expandCharacters(keyword, GLYPH_CONFUSIONS).join(' ?')}`;
 }

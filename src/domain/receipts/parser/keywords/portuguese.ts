@@ -17,7 +17,7 @@ export const PORTUGUESE_KEYWORDS: KeywordTable = {
   taxSummary: 'resumo',
   informational: 'poupanca, poupou, pontos',
   date: 'data, emissao',
-  expiry: 'validade, ate',
+  expiry: 'validade',
   greeting: 'bem vindo ao, bem vindo a',
   legalForm: 'lda, ltda',
   businessType: 'padaria, pastelaria, lanchonete, mercearia, churrascaria, loja',

@@ -23,7 +23,8 @@ export const SPANISH_KEYWORDS: KeywordTable = {
     farmacia, tienda, taqueria, cantina, ferreteria`,
   address: 'calle, avenida, avda, plaza, paseo, carretera, ctra',
   contact: 'telefono, tlf, tfno, cif, nif, rfc, rut, cuit',
-  boilerplate: 'factura, ticket, recibo, boleta, gracias, bienvenido, mesa, cajero',
+  boilerplate: 'factura, ticket, recibo, boleta, gracias, bienvenido',
+  fieldLabel: 'mesa, cajero, pedido',
   months: `enero ene, febrero, marzo, abril abr, mayo, junio, julio, agosto ago, septiembre,
     octubre, noviembre, diciembre dic`,
 };

@@ -1,6 +1,4 @@
-import {normalizeText} from '@domain/text';
-
-import {hasKeyword, removeKeywords} from '../keywords/matchKeywords';
+import {hasKeyword} from '../keywords/matchKeywords';
 import {
   convertToConfidence,
   MISSING_FIELD,
@@ -8,12 +6,12 @@ import {
   rankCandidates,
   type ScoringRules,
 } from '../scoring';
-import {countLetters, type HeaderLine, readHeaderLines} from './headerLines';
+import {countLetters, type HeaderLine, isGeneric, readHeaderLines} from './headerLines';
 
 const SUFFICIENT_SCORE = 3.5;
-const MIN_DISTINCTIVE_LETTER_COUNT = 2;
 const MAX_FRAGMENT_LETTER_COUNT = 3;
 const MAX_CONTINUATION_WORD_COUNT = 2;
+const LOWER_CASE_PHRASE = / [a-z]+ [a-z]+$/;
 
 interface MerchantCandidate extends HeaderLine {
   linesAbove: HeaderLine[];
@@ -44,16 +42,8 @@ const MERCHANT_RULES: ScoringRules<MerchantCandidate> = {
   // Logos and handwritten notes are read as a few letters or in lower case.
   fragment: {weight: -1.5, appliesTo: isFragment},
   lowerCase: {weight: -2, appliesTo: ({name}) => name === name.toLowerCase()},
+  slogan: {weight: -1.5, appliesTo: ({name}) => LOWER_CASE_PHRASE.test(name)},
 };
-
-/** Returns true for a line such as "Bar & Grill" or "Co. (UK) Ltd", which is only part of a name. */
-function isGeneric(name: string): boolean {
-  const remainder = removeKeywords(normalizeText(name), 'legalForm', 'businessType').replace(
-    /\(.*\)|\band\b/g,
-    '',
-  );
-  return countLetters(remainder) < MIN_DISTINCTIVE_LETTER_COUNT && !/\d/.test(remainder);
-}
 
 function isWrappedName(upper: HeaderLine, lower: HeaderLine): boolean {
   if (upper.type !== 'name' || lower.type !== 'name') {

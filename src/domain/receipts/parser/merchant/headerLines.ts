@@ -1,7 +1,8 @@
 import {normalizeText} from '@domain/text';
 
 import {matchDates} from '../date/dateFormats';
-import {findKeywords, hasKeyword} from '../keywords/matchKeywords';
+import type {KeywordKind} from '../keywords/KeywordTable';
+import {findKeywords, hasKeyword, removeKeywords} from '../keywords/matchKeywords';
 import {findAmounts} from '../total/amounts';
 
 const MAX_HEADER_LINE_COUNT = 12;
@@ -12,7 +13,9 @@ const POSTAL_CODE =
   /^(?:[a-z]-)?\d{4,5},? ?[a-z]{3}|[a-z][ ,.]+[a-z]{2}[ ,.]*\d{5}(?!\d)|, ?\d{5}(?!\d)/;
 const STREET_NUMBER = /^\d{3,5} ?[a-z]|str\.? ?\d/;
 const PHONE_NUMBER = /\(?\d{2,4}[) .-]{1,3}\d{3,4}[ .-]?\d{4}/;
-const REGISTRATION_NUMBER = /[(<]? ?(?:\b[a-z]{2})?\d{5,} ?-? ?[a-z](?![a-z])/i;
+const REGISTRATION_NUMBER =
+  /[(<]? ?(?:(?<![^(<])[a-z]{2,3})?\d{5,}(?: ?- ?[a-z]{1,3}| ?[a-z])(?![a-z])/i;
+const WEB_ADDRESS = /www|http|@\w+\.|\.com/;
 const ZEROS_IN_WORD = /(?<=[a-z])0+(?![\d-])|(?<![\d#])0+(?=[a-z]{2})/gi;
 const EDGE_PUNCTUATION = /^[^a-z\dÀ-ž]+|[^a-z\dÀ-ž).]+$/gi;
 
@@ -29,10 +32,29 @@ export function countLetters(text: string): number {
   return text.replace(/[^a-z]/gi, '').length;
 }
 
+/** Returns true for a line such as "Bar & Grill" or "Co. (UK) Ltd", which is only part of a name. */
+export function isGeneric(name: string): boolean {
+  const remainder = removeKeywords(normalizeText(name), 'legalForm', 'businessType').replace(
+    /\(.*\)|\band\b/g,
+    '',
+  );
+  return countLetters(remainder) < MIN_NAME_LETTER_COUNT && !/\d/.test(remainder);
+}
+
+function endsWithKeyword(text: string, ...kinds: KeywordKind[]): boolean {
+  return kinds
+    .flatMap(kind => findKeywords(text, kind))
+    .some(({end}) => /^\W*$/.test(text.slice(end)));
+}
+
 function findNameEnd(text: string): number {
-  const legalForm = findKeywords(text, 'legalForm').at(-1);
+  const trailingTitle = findKeywords(text, 'boilerplate').find(({start}) =>
+    endsWithKeyword(text.slice(0, start), 'legalForm', 'businessType'),
+  );
+  const contactLabel = findKeywords(text, 'contact').find(({end}) => /\d/.test(text.slice(end)));
   const detailIndexes = [
-    findKeywords(text, 'contact').find(({start}) => start >= (legalForm?.end ?? 0))?.start ?? -1,
+    trailingTitle?.start ?? -1,
+    contactLabel?.start ?? -1,
     text.search(REGISTRATION_NUMBER),
     text.search(PHONE_NUMBER),
   ];
@@ -47,35 +69,60 @@ function extractName(line: string): string {
   );
 }
 
+/** "128 Market Street" is an address; "5th Street Market" is not. */
 function isAddress(text: string): boolean {
+  if (
+    endsWithKeyword(text, 'legalForm') ||
+    (endsWithKeyword(text, 'businessType') && !text.includes(','))
+  ) {
+    return false;
+  }
   const hasStreet = hasKeyword(text, 'address') && /[\d,]/.test(text);
   return hasStreet || POSTAL_CODE.test(text) || STREET_NUMBER.test(text);
 }
 
-function isName(name: string): boolean {
-  const letterCount = countLetters(name);
+/** "Table 4" and "Guest check" are fields; "The Long Table" is not. */
+function isField(text: string): boolean {
+  const startsWithLabel = findKeywords(text, 'fieldLabel')[0]?.start === 0;
+  const hasOnlyLabels = countLetters(removeKeywords(text, 'fieldLabel', 'date', 'tendered')) === 0;
+  return (
+    hasOnlyLabels ||
+    (startsWithLabel && /\d/.test(text)) ||
+    (text.includes(':') && !hasKeyword(text, 'legalForm'))
+  );
+}
+
+function isName(text: string): boolean {
+  const letterCount = countLetters(text);
   return (
     letterCount >= MIN_NAME_LETTER_COUNT &&
-    letterCount >= MIN_NAME_LETTER_SHARE * name.replace(/#.*|\W/g, '').length &&
-    !name.includes(':') &&
-    !isAddress(name) &&
-    !hasKeyword(name, 'boilerplate', 'date') &&
-    matchDates(name).length === 0
+    letterCount >= MIN_NAME_LETTER_SHARE * text.replace(/#.*|\W/g, '').length &&
+    !isAddress(text) &&
+    !isField(text) &&
+    !WEB_ADDRESS.test(text) &&
+    !hasKeyword(text, 'boilerplate') &&
+    matchDates(text).length === 0
+  );
+}
+
+function hasDetails(text: string): boolean {
+  return (
+    isAddress(text) ||
+    hasKeyword(text, 'contact') ||
+    PHONE_NUMBER.test(text) ||
+    REGISTRATION_NUMBER.test(text)
   );
 }
 
 function classifyHeaderLine(line: string): HeaderLine {
   const name = extractName(line.normalize('NFKC'));
   const text = normalizeText(line);
-  if (hasKeyword(name, 'legalForm') || isName(normalizeText(name))) {
+  const isRemainderOfDetails =
+    hasDetails(text) && isGeneric(name) && !hasKeyword(name, 'legalForm');
+  if (isName(normalizeText(name)) && !isRemainderOfDetails) {
     return {type: 'name', name, text};
   }
-  const hasDetails =
-    isAddress(text) ||
-    hasKeyword(text, 'contact') ||
-    PHONE_NUMBER.test(text) ||
-    REGISTRATION_NUMBER.test(text);
-  return {type: hasDetails ? 'details' : 'other', name, text};
+  return {type: hasDetails(text) ? 'details' : 'other', name, text};
 }
 
 function isPricedLine(line: string): boolean {

@@ -1,3 +1,4 @@
+import type {KeywordKind} from '../keywords/KeywordTable';
 import {hasKeyword} from '../keywords/matchKeywords';
 import {usesThreeDecimals} from '../localeConventions';
 import {
@@ -72,25 +73,38 @@ function extractRows(lines: ClassifiedLine[], fractionDigits: FractionDigits): A
   });
 }
 
+/** Returns the line index at which each section starts. */
+function findSections(rows: AmountRow[], lines: string[]) {
+  const sums = rows.find(({role}) => SUM_ROLES.includes(role))?.lineIndex ?? 0;
+  const settlement =
+    rows.find(
+      ({role, lineIndex}) => lineIndex >= sums && [...TOTAL_ROLES, ...PAYMENT_ROLES].includes(role),
+    )?.lineIndex ?? Infinity;
+  const findHeading = (kind: KeywordKind) => {
+    const headingIndex = lines.findIndex(
+      (line, index) => index > settlement && hasKeyword(line, kind),
+    );
+    return headingIndex < 0 ? Infinity : headingIndex;
+  };
+  return {
+    sums,
+    taxSummary: findHeading('taxSummary'),
+    tipSuggestions: findHeading('tipSuggestion'),
+  };
+}
+
 /** Above the first sum, "gift card" is an item. In the tax summary, "total" is a net amount. */
 function applySectionRoles(rows: AmountRow[], lines: string[]): AmountRow[] {
-  const firstSumIndex = rows.find(({role}) => SUM_ROLES.includes(role))?.lineIndex ?? 0;
-  const firstTotalIndex =
-    rows.find(
-      ({role, lineIndex}) =>
-        TOTAL_ROLES.includes(role) || (PAYMENT_ROLES.includes(role) && lineIndex > firstSumIndex),
-    )?.lineIndex ?? lines.length;
-  const summaryIndex = lines.findIndex(
-    (line, index) => index > firstTotalIndex && hasKeyword(line, 'taxSummary'),
-  );
-
+  const sections = findSections(rows, lines);
   return rows.map(row => {
     if (PAYMENT_ROLES.includes(row.role)) {
-      return row.lineIndex < firstSumIndex ? {...row, role: 'unlabelled'} : row;
+      return row.lineIndex < sections.sums ? {...row, role: 'unlabelled'} : row;
     }
-    const isInSummary =
-      summaryIndex >= 0 && row.lineIndex >= summaryIndex && row.allAmounts.length > 1;
-    return isInSummary ? {...row, role: 'taxSummary'} : row;
+    if (row.lineIndex >= sections.tipSuggestions && row.role !== 'finalTotal') {
+      return {...row, role: 'informational'};
+    }
+    const isInTaxSummary = row.lineIndex >= sections.taxSummary && row.allAmounts.length > 1;
+    return isInTaxSummary ? {...row, role: 'taxSummary'} : row;
   });
 }
 

@@ -7,6 +7,8 @@ const CASH_ROUNDING_STEP = 5;
 
 /** The signs with which a row between two sums can contribute. Printed signs are often lost. */
 const ADJUSTMENT_SIGNS: Partial<Record<RowRole, number[]>> = {
+  subtotal: [1],
+  total: [1],
   tax: [1],
   surcharge: [1],
   discount: [-1],
@@ -36,13 +38,15 @@ function addAmounts(amounts: MinorUnits[]): MinorUnits {
 
 /** Any adjustment may be skipped, because a printed tax may already be in `amount`. */
 function listReachableAmounts(amount: MinorUnits, adjustments: AmountRow[]): MinorUnits[] {
-  return adjustments.reduce(
-    (amounts, row) =>
-      [0, ...(ADJUSTMENT_SIGNS[row.role] ?? [])].flatMap(sign =>
-        amounts.map(sum => sum + sign * row.amount),
-      ),
-    [amount],
-  );
+  return adjustments
+    .filter(row => row.amount !== amount)
+    .reduce(
+      (amounts, row) =>
+        [0, ...(ADJUSTMENT_SIGNS[row.role] ?? [])].flatMap(sign =>
+          amounts.map(sum => sum + sign * row.amount),
+        ),
+      [amount],
+    );
 }
 
 /** Pairs each sum with the following rows that `isDerived` accepts. */
@@ -65,16 +69,21 @@ function findDerivations(
   });
 }
 
+function canSupersede(source: AmountRow, result: AmountRow, rowsBetween: AmountRow[]): boolean {
+  const hasRowBetween = (roles: RowRole[]) => rowsBetween.some(({role}) => roles.includes(role));
+  const isIncrease = result.amount > source.amount;
+  if (TOTAL_ROLES.includes(result.role)) {
+    return isIncrease || !hasRowBetween(PAYMENT_ROLES);
+  }
+  // A total whose label or amount is misread still shows after the subtotal or as the charge.
+  const followsSubtotal = source.role === 'subtotal' && !hasRowBetween(TOTAL_ROLES);
+  return isIncrease && !hasRowBetween(PAYMENT_ROLES) && (followsSubtotal || result.role === 'card');
+}
+
 function isAdjustedSum(source: AmountRow, result: AmountRow, rowsBetween: AmountRow[]): boolean {
-  // After a subtotal the result needs no label, so a total with an unreadable label is found.
-  const canBeResult =
-    TOTAL_ROLES.includes(result.role) ||
-    (source.role === 'subtotal' &&
-      !rowsBetween.some(({role}) => TOTAL_ROLES.includes(role)) &&
-      result.amount > source.amount);
   return (
-    canBeResult &&
-    !rowsBetween.some(({role}) => PAYMENT_ROLES.includes(role)) &&
+    canSupersede(source, result, rowsBetween) &&
+    !isRoundedSum(result, source) &&
     listReachableAmounts(source.amount, rowsBetween).includes(result.amount)
   );
 }
@@ -87,11 +96,27 @@ function isRoundedSum(source: AmountRow, result: AmountRow): boolean {
   );
 }
 
-/** Returns each payment minus the change. */
+/** Returns each payment, and all payments together, minus the change. */
 function listNetPayments(rows: AmountRow[]): MinorUnits[] {
   const changeRow = rows.find(({role}) => role === 'change');
-  const payments = rows.filter(({role}) => role === 'tendered' || role === 'card');
-  return changeRow ? payments.map(({amount}) => amount - changeRow.amount) : [];
+  const payments = [
+    ...new Set(
+      rows.filter(({role}) => role === 'tendered' || role === 'card').map(row => row.amount),
+    ),
+  ];
+  return changeRow
+    ? [...payments, addAmounts(payments)].map(amount => amount - changeRow.amount)
+    : [];
+}
+
+/** Cash minus change is the exact amount charged, as a card payment is. */
+function convertCashToCharges(rows: AmountRow[]): AmountRow[] {
+  const changeRow = rows.find(({role}) => role === 'change');
+  return rows.map(row =>
+    changeRow && row.role === 'tendered'
+      ? {...row, role: 'card', amount: row.amount - changeRow.amount}
+      : row,
+  );
 }
 
 /** The first item is unknown, so this adds up the rows above the first sum from every start. */
@@ -111,7 +136,7 @@ export function calculateCrossChecks(rows: AmountRow[]): CrossChecks {
     .filter(({role}) => role === 'taxSummary')
     .map(({allAmounts}) => addAmounts(allAmounts.slice(-2)));
   return {
-    adjustedSums: findDerivations(rows, isAdjustedSum),
+    adjustedSums: findDerivations(convertCashToCharges(rows), isAdjustedSum),
     roundedSums: findDerivations(rows, isRoundedSum),
     netPayments: listNetPayments(rows),
     itemSums: listItemSums(rows),

@@ -30,13 +30,15 @@ function hasRole({ownRows}: TotalCandidate, ...roles: RowRole[]): boolean {
   return ownRows.some(({role}) => roles.includes(role));
 }
 
+/** Ignores a total far below the largest one, which is a total of tax or of discounts. */
 function isLastTotalBeforePayment({amount, allRows}: TotalCandidate): boolean {
   const paymentLineIndex =
     allRows.find(({role}) => PAYMENT_ROLES.includes(role))?.lineIndex ?? Infinity;
-  const totals = allRows.filter(
-    row => TOTAL_ROLES.includes(row.role) && row.amount > 0 && row.lineIndex < paymentLineIndex,
-  );
-  return totals.at(-1)?.amount === amount;
+  const totals = allRows
+    .filter(row => TOTAL_ROLES.includes(row.role) && row.lineIndex < paymentLineIndex)
+    .map(row => row.amount);
+  const largestTotal = Math.max(...totals);
+  return totals.filter(total => total > largestTotal / 2).at(-1) === amount;
 }
 
 function isLargestCharge({amount, allRows}: TotalCandidate): boolean {
@@ -55,6 +57,12 @@ const TOTAL_RULES: ScoringRules<TotalCandidate> = {
   lastTotalBeforePayment: {weight: 0.75, appliesTo: isLastTotalBeforePayment},
   largestCharge: {weight: 0.5, appliesTo: isLargestCharge},
   subtotalLabel: {weight: 1, appliesTo: candidate => hasRole(candidate, 'subtotal')},
+  subtotalWithoutTotal: {
+    weight: 1,
+    appliesTo: candidate =>
+      hasRole(candidate, 'subtotal') &&
+      !candidate.allRows.some(({role}) => TOTAL_ROLES.includes(role)),
+  },
   paymentLabel: {weight: 1, appliesTo: candidate => hasRole(candidate, 'tendered', 'card')},
   cardLabel: {weight: 1, appliesTo: candidate => hasRole(candidate, 'card')},
   repeated: {

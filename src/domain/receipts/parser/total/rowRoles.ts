@@ -23,6 +23,7 @@ export const PAYMENT_ROLES: RowRole[] = ['tendered', 'card', 'change'];
 /** The first entry whose keywords are all present wins, so "total tax" is tax and not a total. */
 const ROLES_BY_PRECEDENCE: {role: RowRole; keywords: KeywordKind[]}[] = [
   {role: 'informational', keywords: ['informational']},
+  {role: 'informational', keywords: ['tipSuggestion']},
   {role: 'change', keywords: ['change']},
   {role: 'subtotal', keywords: ['subtotal']},
   {role: 'tax', keywords: ['includedTax']},
