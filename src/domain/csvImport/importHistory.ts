@@ -1,9 +1,10 @@
 import type {DateRange, Entity, Timestamp} from '@domain/types';
 
+/** In the order of Undo: a table comes before the tables that it refers to. */
 export const IMPORTED_TABLE_NAMES = [
   'expenses',
-  'moodEntries',
   'journalEntries',
+  'moodEntries',
   'bills',
   'categories',
   'spendingKinds',
@@ -11,6 +12,7 @@ export const IMPORTED_TABLE_NAMES = [
 ] as const;
 
 export type ImportedTableName = (typeof IMPORTED_TABLE_NAMES)[number];
+export type LabelTableName = 'categories' | 'spendingKinds' | 'payWithSources';
 
 /** A past import that can still be undone. The range is that of the rows that it added. */
 export interface CsvImport extends Entity, DateRange {

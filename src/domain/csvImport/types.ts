@@ -1,4 +1,11 @@
-import type {CalendarDate, CurrencyCode, DecimalString, Mood, TimeOfDay} from '@domain/types';
+import type {
+  CalendarDate,
+  CurrencyCode,
+  DecimalString,
+  Expense,
+  Mood,
+  TimeOfDay,
+} from '@domain/types';
 
 export type DateOrder = 'dmy' | 'mdy';
 export type DecimalSeparator = '.' | ',';
@@ -75,6 +82,9 @@ export interface CsvExpense {
   billName: string | null;
   mood: Mood | null;
 }
+
+export type CsvExportRow = CsvExpense &
+  Pick<Expense, 'id' | 'currency' | 'homeAmount' | 'homeCurrency'>;
 
 export interface CsvExpenseRow extends CsvExpense {
   /** The one-based physical line on which the row starts. Unique within a file. */

@@ -14,6 +14,8 @@ const MOOD_BY_NAME = new Map<string, Mood>(MOODS.map(mood => [mood, mood]));
 /** Until its currency is known, an amount may have the precision of any currency. */
 const MAX_FRACTION_DIGITS = 3;
 const USUAL_FRACTION_DIGITS = 2;
+/** Already in its stored form and below MAX_AMOUNT, so it needs no decimal arithmetic. */
+const USUAL_AMOUNT = /^[1-9]\d{0,8}\.\d\d$/;
 
 function findSkipReason(
   row: ParsedRow,
@@ -60,12 +62,16 @@ function convertAmount(
       getCell(row.cells, context.mapping.currency),
     );
   }
+  const currency = row.currency ?? context.defaultCurrency;
+  const currencyDigits = currency === null ? null : getFractionDigits(currency);
+  const {unsignedNumber} = amountCell.magnitude;
+  if (currencyDigits === USUAL_FRACTION_DIGITS && USUAL_AMOUNT.test(unsignedNumber)) {
+    return unsignedNumber;
+  }
   const amount = resolveAmount(amountCell, context.decimalSeparator);
   if (amount.greaterThan(MAX_AMOUNT)) {
     return createUnreadableRow(row, 'amountTooLarge', amountCell.text);
   }
-  const currency = row.currency ?? context.defaultCurrency;
-  const currencyDigits = currency === null ? null : getFractionDigits(currency);
   const decimalPlaces = amount.decimalPlaces();
   if (decimalPlaces > (currencyDigits ?? MAX_FRACTION_DIGITS)) {
     return createUnreadableRow(row, 'amountTooPrecise', amountCell.text);

@@ -1,8 +1,8 @@
+import {memoize} from '@domain/csvImport/memoize';
 import type {CsvSkipReason} from '@domain/csvImport/types';
 
 import {normalizeCell} from './cells/textCell';
 import {type CsvLayout, getCell} from './layout';
-import {memoize} from './memoize';
 import {type CellCondition, DEFAULT_MARKERS} from './tables/rowMarkers';
 
 /** Returns a function that gives the reason of the first row marker that `cells` match. */

@@ -1,3 +1,4 @@
+import {memoize} from '@domain/csvImport/memoize';
 import type {CsvSkipReason} from '@domain/csvImport/types';
 import type {CurrencyCode} from '@domain/types';
 
@@ -7,7 +8,6 @@ import {normalizeCell} from './cells/textCell';
 import {parseTimeCell, type TimeCell} from './cells/timeCell';
 import {type CsvLayout, getCell} from './layout';
 import {createMarkerMatcher} from './markerMatcher';
-import {memoize} from './memoize';
 import type {CsvRecord} from './records';
 import {findCurrency, isUnknownCurrency} from './tables/currencySymbols';
 import {type Direction, findDirection} from './tables/rowMarkers';

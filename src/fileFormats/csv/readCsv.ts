@@ -1,4 +1,5 @@
 import type {CsvAmbiguity, CsvColumn, CsvReadOptions, CsvReadResult} from '@domain/csvImport/types';
+import type {ReportProgress} from '@domain/progress';
 
 import {resolveConventions} from './conventions';
 import {createCsvError} from './csvError';
@@ -11,8 +12,6 @@ import {createRowParser, type ParsedRow} from './parseRow';
 import {BATCH_SIZE, type CsvRecord, parseRecordBatch} from './records';
 import type {RowContext} from './rowContext';
 
-/** Receives the completed fraction, up to 1. The reader continues when its promise resolves. */
-type ProgressCallback = (fraction: number) => Promise<void> | void;
 type RowLists = Pick<CsvReadResult, 'expenseRows' | 'moodRows' | 'skippedRows'>;
 
 const EXAMPLE_ROW_COUNT = 20;
@@ -20,7 +19,7 @@ const EXAMPLE_ROW_COUNT = 20;
 async function parseRows(
   {lines, delimiter, dataIndex}: CsvTable,
   layout: CsvLayout,
-  onProgress: ProgressCallback,
+  reportProgress: ReportProgress,
 ): Promise<ParsedRow[]> {
   const parseRow = createRowParser(layout);
   const rows: ParsedRow[] = [];
@@ -29,7 +28,7 @@ async function parseRows(
     const {records, nextIndex} = parseRecordBatch(lines, delimiter, lineIndex);
     rows.push(...records.map(parseRow));
     lineIndex = nextIndex;
-    await onProgress(lineIndex / lines.length);
+    await reportProgress(lineIndex / lines.length);
   }
   return rows;
 }
@@ -37,7 +36,7 @@ async function parseRows(
 async function convertRows(
   rows: ParsedRow[],
   context: RowContext,
-  onProgress: ProgressCallback,
+  reportProgress: ReportProgress,
 ): Promise<RowLists> {
   const convertRow = context.format.isMoodDiary ? convertMoodRow : convertExpenseRow;
   const lists: RowLists = {expenseRows: [], moodRows: [], skippedRows: []};
@@ -53,7 +52,7 @@ async function convertRows(
         lists.expenseRows.push(row);
       }
     }
-    await onProgress((startIndex + batch.length) / rows.length);
+    await reportProgress((startIndex + batch.length) / rows.length);
   }
   return lists;
 }
@@ -86,18 +85,17 @@ function listCurrencyAmbiguities({expenseRows}: RowLists): CsvAmbiguity[] {
 }
 
 /**
- * Reads the expenses or the Daylio moods in a CSV file. Awaits `onProgress` after each batch, so a
- * callback that yields to the event loop keeps the screen responsive. Rejects with an AppError
- * whose code is `fileTooLarge` or a CsvErrorCode.
+ * Reads the expenses or the Daylio moods in a CSV file. Rejects with an AppError whose code is
+ * `fileTooLarge` or a CsvErrorCode.
  */
 export async function readCsv(
   bytes: Uint8Array,
   options: CsvReadOptions = {},
-  onProgress?: ProgressCallback,
+  reportProgress?: ReportProgress,
 ): Promise<CsvReadResult> {
   const table = findTable(decodeLines(bytes));
   const layout = detectLayout(table.headers, options.columnMapping);
-  const rows = await parseRows(table, layout, fraction => onProgress?.(fraction / 2));
+  const rows = await parseRows(table, layout, async fraction => reportProgress?.(fraction / 2));
   const [firstRow] = rows;
   if (!firstRow) {
     throw createCsvError('csvEmpty', 'The file has a header and no rows');
@@ -126,7 +124,9 @@ export async function readCsv(
     columnCount: table.headers.length,
     defaultCurrency: options.currency ?? null,
   };
-  const lists = await convertRows(rows, context, fraction => onProgress?.((1 + fraction) / 2));
+  const lists = await convertRows(rows, context, async fraction =>
+    reportProgress?.((1 + fraction) / 2),
+  );
   const ambiguities = [...conventions.ambiguities, ...listCurrencyAmbiguities(lists)];
   return {...description, ...lists, ambiguities};
 }

@@ -1,11 +1,7 @@
-import type {CsvExpense} from '@domain/csvImport/types';
-import type {Expense} from '@domain/types';
+import type {CsvExportRow} from '@domain/csvImport/types';
 import Papa from 'papaparse';
 
 import {FORMULA_START} from './cells/textCell';
-
-export type CsvExportRow = CsvExpense &
-  Pick<Expense, 'id' | 'currency' | 'homeAmount' | 'homeCurrency'>;
 
 /** Excel reads a file as UTF-8 only when it starts with this. */
 const BYTE_ORDER_MARK = '\ufeff';

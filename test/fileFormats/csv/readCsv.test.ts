@@ -90,16 +90,16 @@ describe('batches', () => {
 
   it('reports progress after each batch', async () => {
     const bytes = Buffer.from([HEADER, ...Array(2000).fill(ROW)].join('\n'));
-    const onProgress = jest.fn();
+    const reportProgress = jest.fn();
 
-    await readCsv(bytes, {}, onProgress);
+    await readCsv(bytes, {}, reportProgress);
 
-    expect(onProgress.mock.calls.flat()).toEqual([expect.closeTo(0.25), 0.5, 0.75, 1]);
+    expect(reportProgress.mock.calls.flat()).toEqual([expect.closeTo(0.25), 0.5, 0.75, 1]);
   });
 
-  it('stops when onProgress rejects', async () => {
-    const onProgress = jest.fn().mockRejectedValue(new Error('cancelled'));
+  it('stops when reportProgress rejects', async () => {
+    const reportProgress = jest.fn().mockRejectedValue(new Error('cancelled'));
 
-    await expect(readCsv(Buffer.from(TEXT), {}, onProgress)).rejects.toThrow('cancelled');
+    await expect(readCsv(Buffer.from(TEXT), {}, reportProgress)).rejects.toThrow('cancelled');
   });
 });

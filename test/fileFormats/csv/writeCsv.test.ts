@@ -1,8 +1,9 @@
 import {getFractionDigits} from '@data/currencies';
+import type {CsvExportRow} from '@domain/csvImport/types';
 import {trimToNull} from '@domain/text';
 import {MOODS} from '@domain/types';
 import {readCsv} from '@fileFormats/csv/readCsv';
-import {type CsvExportRow, formatCsvHeader, formatCsvRows} from '@fileFormats/csv/writeCsv';
+import {formatCsvHeader, formatCsvRows} from '@fileFormats/csv/writeCsv';
 import Decimal from 'decimal.js';
 import fc from 'fast-check';
 

@@ -1,8 +1,8 @@
+import {memoize} from '@domain/csvImport/memoize';
 import type {DecimalSeparator} from '@domain/csvImport/types';
 import type {CurrencyCode} from '@domain/types';
 import Decimal from 'decimal.js';
 
-import {memoize} from '../memoize';
 import {findCurrency, isUnknownCurrency} from '../tables/currencySymbols';
 import {type Direction, findDirection} from '../tables/rowMarkers';
 

@@ -1,0 +1,60 @@
+import type {CalendarDate, DateRange} from '@domain/types';
+
+interface DatedRow {
+  localDate: CalendarDate;
+}
+
+/** Adds each row to its group in `groups`, and returns `groups`. */
+export function groupRows<Row, Key>(
+  rows: readonly Row[],
+  getKey: (row: Row) => Key,
+  groups = new Map<Key, Row[]>(),
+): Map<Key, Row[]> {
+  rows.forEach(row => {
+    const key = getKey(row);
+    const group = groups.get(key);
+    if (group) {
+      group.push(row);
+    } else {
+      groups.set(key, [row]);
+    }
+  });
+  return groups;
+}
+
+/** Orders rows oldest first. It avoids `localeCompare`, which is a native call on Hermes. */
+export function compareRowDates(first: DatedRow, second: DatedRow): number {
+  if (first.localDate === second.localDate) {
+    return 0;
+  }
+  return first.localDate < second.localDate ? -1 : 1;
+}
+
+/** Returns the smallest range that contains `range` and the dates of `rows`. */
+export function extendDateRange(
+  range: DateRange | null,
+  rows: readonly DatedRow[],
+): DateRange | null {
+  const [firstRow] = rows;
+  if (!firstRow) {
+    return range;
+  }
+  let startDate = range?.startDate ?? firstRow.localDate;
+  let endDate = range?.endDate ?? firstRow.localDate;
+  rows.forEach(({localDate}) => {
+    startDate = localDate < startDate ? localDate : startDate;
+    endDate = localDate > endDate ? localDate : endDate;
+  });
+  return {startDate, endDate};
+}
+
+export function listDistinctDates(rows: readonly DatedRow[]): CalendarDate[] {
+  return [...new Set(rows.map(row => row.localDate))];
+}
+
+/** Keeps the last entry of each date. */
+export function indexByDate<Entry extends {date: CalendarDate}>(
+  entries: readonly Entry[],
+): Map<CalendarDate, Entry> {
+  return new Map(entries.map(entry => [entry.date, entry]));
+}

@@ -1,0 +1,46 @@
+import type {Queries} from '@db/repository';
+import {
+  createDuplicateFinder,
+  DUPLICATE_RULES,
+  getDuplicateSearchRange,
+  type LikelyDuplicate,
+} from '@domain/csvImport/duplicates';
+import type {PlannedExpense} from '@domain/csvImport/importPlan';
+import {extendDateRange} from '@domain/csvImport/rowLists';
+import type {ReportProgress} from '@domain/progress';
+
+import {processInBatches} from './batches';
+
+interface DuplicateSearch {
+  rows: readonly PlannedExpense[];
+  /** The stored expenses that other rows of the file account for. */
+  repeatedIds: ReadonlySet<string>;
+  isAppExport: boolean;
+}
+
+export async function findLikelyDuplicates(
+  {imports}: Queries,
+  {rows, repeatedIds, isAppExport}: DuplicateSearch,
+  reportProgress: ReportProgress,
+): Promise<LikelyDuplicate[]> {
+  const range = extendDateRange(null, rows);
+  if (!range) {
+    return [];
+  }
+  const finder = createDuplicateFinder(isAppExport);
+  await imports.visitExpensePages(getDuplicateSearchRange(range), page => {
+    finder.addStoredExpenses(page.filter(({id}) => !repeatedIds.has(id)));
+    return reportProgress(0);
+  });
+
+  const candidateRows = rows.filter(finder.hasStoredAmount);
+  const duplicates: LikelyDuplicate[] = [];
+  for (const [ruleIndex, rule] of DUPLICATE_RULES.entries()) {
+    await processInBatches(
+      candidateRows,
+      fraction => reportProgress((ruleIndex + fraction) / DUPLICATE_RULES.length),
+      batch => duplicates.push(...finder.pairRows(batch, rule)),
+    );
+  }
+  return duplicates;
+}

@@ -1,0 +1,58 @@
+import {
+  createImportedItems,
+  type ImportedRows,
+  type ItemDetails,
+} from '@domain/csvImport/importedItems';
+import type {ImportedTableName} from '@domain/csvImport/importHistory';
+import {createEditStamp} from '@domain/entity';
+
+import type {WriteContext} from '../writeContext';
+
+export interface ImportContext extends WriteContext {
+  importId: string;
+}
+
+/** Records `rows` as written by this import, so that Undo finds them. */
+export async function recordImportedRows<Name extends ImportedTableName>(
+  {queries, now, generateId, importId}: ImportContext,
+  tableName: Name,
+  rows: readonly ImportedRows[Name][],
+  getDetails?: (row: ImportedRows[Name]) => ItemDetails,
+): Promise<void> {
+  if (rows.length > 0) {
+    await queries.imports.batches.save({
+      id: generateId(),
+      importId,
+      tableName,
+      items: JSON.stringify(createImportedItems(tableName, rows, getDetails)),
+      ...createEditStamp(now),
+    });
+  }
+}
+
+/** Drops the rows stored since the preview, which a save would overwrite. */
+export async function omitStoredRows<Row extends {id: string}>(
+  {queries}: ImportContext,
+  tableName: ImportedTableName,
+  rows: readonly Row[],
+): Promise<Row[]> {
+  const storedIds = await queries.imports.findStoredIds(
+    tableName,
+    rows.map(({id}) => id),
+  );
+  return rows.filter(({id}) => !storedIds.has(id));
+}
+
+type TableQueries = {
+  [Name in ImportedTableName]: {
+    listByIds(ids: readonly string[]): Promise<ImportedRows[Name][]>;
+    saveAll(rows: readonly ImportedRows[Name][]): Promise<void>;
+  };
+};
+
+export function getTableQueries<Name extends ImportedTableName>(
+  queries: TableQueries,
+  tableName: Name,
+): TableQueries[Name] {
+  return queries[tableName];
+}

@@ -1,0 +1,44 @@
+import type {Queries} from '@db/repository';
+import type {ImportedTableName} from '@domain/csvImport/importHistory';
+import {isImportedId} from '@domain/csvImport/importIds';
+import type {ExcludedRow} from '@domain/csvImport/importPlan';
+import type {ReportProgress} from '@domain/progress';
+
+import {processInBatches} from './batches';
+
+interface RowSource<Row, PlannedRow> {
+  tableName: ImportedTableName;
+  rows: readonly Row[];
+  assignId(row: Row): PlannedRow;
+}
+
+/**
+ * Gives each row its id, and sets aside those imported before. A row that the user deleted since
+ * stays deleted, unless it comes from this app's export, which is a way to get it back.
+ */
+export async function separateNewRows<Row, PlannedRow extends {id: string; lineNumber: number}>(
+  {imports}: Queries,
+  {tableName, rows, assignId}: RowSource<Row, PlannedRow>,
+  reportProgress: ReportProgress,
+) {
+  const deletedIds = await imports.findDeletedIds(tableName);
+  const newRows: PlannedRow[] = [];
+  const repeatedRows: ExcludedRow[] = [];
+  const repeatedIds = new Set<string>();
+  await processInBatches(rows, reportProgress, async batch => {
+    const plannedRows = batch.map(assignId);
+    const storedIds = await imports.findStoredIds(
+      tableName,
+      plannedRows.map(({id}) => id),
+    );
+    for (const row of plannedRows) {
+      if (storedIds.has(row.id) || (deletedIds.has(row.id) && isImportedId(row.id))) {
+        repeatedRows.push({lineNumber: row.lineNumber, reason: 'alreadyImported'});
+        repeatedIds.add(row.id);
+      } else {
+        newRows.push(row);
+      }
+    }
+  });
+  return {newRows, repeatedRows, repeatedIds};
+}
