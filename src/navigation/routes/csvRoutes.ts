@@ -1,3 +1,6 @@
+import {CsvExportScreen} from '@screens/CsvExportScreen';
+import {CsvImportScreen} from '@screens/CsvImportScreen';
+
 import type {ScreenMap} from '../types';
 
 export type CsvRouteParams = {
@@ -5,4 +8,7 @@ export type CsvRouteParams = {
   CsvExport: undefined;
 };
 
-export const CSV_SCREENS: ScreenMap<CsvRouteParams> = {};
+export const CSV_SCREENS: ScreenMap<CsvRouteParams> = {
+  CsvImport: CsvImportScreen,
+  CsvExport: CsvExportScreen,
+};
