@@ -9,8 +9,8 @@ const MAX_RELATIVE_DIFFERENCE = 0.5;
 export type PaymentCandidate = Pick<Expense, 'id' | 'amount' | 'currency' | 'localDate'>;
 
 /**
- * Returns the `candidates` that look like payments of a new bill: for each occurrence, the one
- * nearest to the expected amount. Other purchases at the same merchant are left out.
+ * Returns the `candidates` that look like payments of a new bill: for each past occurrence, the
+ * one nearest to the expected amount. Other purchases at the same merchant are left out.
  */
 export function selectLikelyPaymentIds(
   candidates: readonly PaymentCandidate[],
@@ -23,7 +23,8 @@ export function selectLikelyPaymentIds(
     const dueDate = findSettledDueDate(schedule, localDate);
     const difference = Decimal.sub(amount, bill.expectedAmount).abs();
     const limit = nearestByDueDate.get(dueDate)?.difference ?? maxDifference;
-    if (currency === bill.currency && difference.lessThanOrEqualTo(limit)) {
+    const isComparable = currency === bill.currency && dueDate < bill.nextDueDate;
+    if (isComparable && difference.lessThanOrEqualTo(limit)) {
       nearestByDueDate.set(dueDate, {id, difference});
     }
   }

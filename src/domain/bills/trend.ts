@@ -1,6 +1,5 @@
-import {sumAmounts} from '@domain/money/statistics';
 import type {DecimalString} from '@domain/types';
-import type Decimal from 'decimal.js';
+import Decimal from 'decimal.js';
 
 export const TREND_PAYMENT_COUNT = 6;
 export const MIN_TREND_PAYMENT_COUNT = 3;
@@ -14,6 +13,13 @@ export interface BillTrend {
   slope: DecimalString;
   /** `slope` as a fraction of the mean payment: 0.0617 is +6.17%. */
   relativeSlope: number;
+}
+
+/** For n equally spaced points, the least-squares slope is Σ (2i − n + 1) yᵢ ÷ (n (n² − 1) ÷ 6). */
+function calculateSlope(amounts: readonly Decimal[]): Decimal {
+  const count = amounts.length;
+  const weightedAmounts = amounts.map((amount, index) => amount.times(2 * index - count + 1));
+  return Decimal.sum(...weightedAmounts).dividedBy((count * (count ** 2 - 1)) / 6);
 }
 
 function classifySlope(relativeSlope: number): TrendDirection {
@@ -33,10 +39,10 @@ export function calculateBillTrend(paymentAmounts: readonly Decimal[]): BillTren
   if (count < MIN_TREND_PAYMENT_COUNT) {
     return null;
   }
-  const meanIndex = (count - 1) / 2;
-  const indexSumOfSquares = (count * (count ** 2 - 1)) / 12;
-  const weightedAmounts = amounts.map((amount, index) => amount.times(index - meanIndex));
-  const slope = sumAmounts(weightedAmounts).dividedBy(indexSumOfSquares);
-  const relativeSlope = slope.times(count).dividedBy(sumAmounts(amounts)).toNumber();
+  const slope = calculateSlope(amounts);
+  const relativeSlope = slope
+    .times(count)
+    .dividedBy(Decimal.sum(...amounts))
+    .toNumber();
   return {direction: classifySlope(relativeSlope), slope: slope.toFixed(), relativeSlope};
 }

@@ -1,4 +1,4 @@
-import {buildAutopayId} from '@domain/bills/autopay';
+import {buildAutopayId, isDueForAutopay} from '@domain/bills/autopay';
 import {getNextDueDate} from '@domain/bills/occurrences';
 import {buildPaymentDefaults} from '@domain/bills/paymentDefaults';
 import {toCalendarDate} from '@domain/dates/calendarDate';
@@ -25,7 +25,7 @@ export function advanceBill(services: Services, billId: string): Promise<void> {
     const {queries, now} = context;
     const today = toCalendarDate(now);
     let bill = await moveToUnpaidDueDate(context, await queries.bills.getById(billId));
-    while (bill.active && bill.autopay && bill.nextDueDate <= today) {
+    while (isDueForAutopay(bill, bill.nextDueDate, today)) {
       const dueDate = bill.nextDueDate;
       const id = buildAutopayId(billId, dueDate);
       // The id exists when the user unlinked this payment. That expense must not be overwritten.

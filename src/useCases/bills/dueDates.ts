@@ -1,5 +1,6 @@
-import {buildAutopayId} from '@domain/bills/autopay';
+import {buildAutopayId, isDueForAutopay} from '@domain/bills/autopay';
 import {getNextDueDate, getPreviousDueDate} from '@domain/bills/occurrences';
+import {toCalendarDate} from '@domain/dates/calendarDate';
 import {applyEdit} from '@domain/entity';
 import type {Bill, CalendarDate, Expense} from '@domain/types';
 
@@ -46,6 +47,20 @@ export async function reopenOccurrence(
 }
 
 /**
+ * Reopens the occurrence that a payment settled. Removing an autopay payment counts as Skip
+ * instead, and so does removing one that autopay would replace at once.
+ */
+async function releaseOccurrence(context: Context, {id, billId, billDueDate}: PaymentLink) {
+  if (!billId || !billDueDate || id === buildAutopayId(billId, billDueDate)) {
+    return;
+  }
+  const bill = await context.queries.bills.findById(billId);
+  if (bill && !isDueForAutopay(bill, billDueDate, toCalendarDate(context.now))) {
+    await reopenOccurrence(context, billId, billDueDate);
+  }
+}
+
+/**
  * Updates the due dates of the bills concerned after an expense was written or deleted.
  * `previous` is null for a new expense, and `current` for a deleted one. After deleting several
  * payments, call it for each in descending order of `billDueDate`.
@@ -55,12 +70,8 @@ export async function applyPaymentChange(
   previous: PaymentLink | null,
   current: PaymentLink | null,
 ): Promise<void> {
-  if (previous?.billId && previous.billDueDate) {
-    // Removing an autopay payment counts as Skip; a reopened occurrence would be recorded again.
-    const isAutopay = previous.id === buildAutopayId(previous.billId, previous.billDueDate);
-    if (!isAutopay) {
-      await reopenOccurrence(context, previous.billId, previous.billDueDate);
-    }
+  if (previous) {
+    await releaseOccurrence(context, previous);
   }
   const bill = current?.billId ? await context.queries.bills.findById(current.billId) : null;
   if (bill) {
