@@ -1,5 +1,6 @@
 import {AppLogo} from '@components/atoms/AppLogo';
 import {AppText} from '@components/atoms/AppText';
+import {CountBadge} from '@components/atoms/CountBadge';
 import {Icon} from '@components/atoms/Icon';
 import {IconTile} from '@components/atoms/IconTile';
 import {Touchable} from '@components/atoms/Touchable';
@@ -9,6 +10,7 @@ import {faGear} from '@fortawesome/free-solid-svg-icons/faGear';
 import {faInbox} from '@fortawesome/free-solid-svg-icons/faInbox';
 import {faLock} from '@fortawesome/free-solid-svg-icons/faLock';
 import {faPeopleRoof} from '@fortawesome/free-solid-svg-icons/faPeopleRoof';
+import {useInboxBadge} from '@hooks/useInboxBadge';
 import {type DrawerContentComponentProps, useDrawerStatus} from '@react-navigation/drawer';
 import {useTheme} from '@theme/ThemeProvider';
 import {useTranslation} from 'react-i18next';
@@ -30,6 +32,7 @@ export function DrawerMenu({navigation}: DrawerContentComponentProps) {
   const {colors} = useTheme();
   const insets = useSafeAreaInsets();
   const isOpen = useDrawerStatus() === 'open';
+  const inboxBadge = useInboxBadge();
 
   function openDestination(routeName: string) {
     navigation.closeDrawer();
@@ -59,7 +62,11 @@ export function DrawerMenu({navigation}: DrawerContentComponentProps) {
       {DESTINATIONS.map(({routeName, icon}) => (
         <Touchable
           key={routeName}
-          aria-label={t(`navigation.drawer.${routeName}`)}
+          aria-label={
+            routeName === 'InsightInbox'
+              ? inboxBadge.accessibilityLabel
+              : t(`navigation.drawer.${routeName}`)
+          }
           tabIndex={isOpen ? 0 : -1}
           onPress={() => openDestination(routeName)}
           style={[styles.row, styles.destination]}>
@@ -67,6 +74,7 @@ export function DrawerMenu({navigation}: DrawerContentComponentProps) {
           <AppText variant="row" color="onBrand" style={styles.fill}>
             {t(`navigation.drawer.${routeName}`)}
           </AppText>
+          {routeName === 'InsightInbox' && <CountBadge count={inboxBadge.unreadCount} />}
         </Touchable>
       ))}
       <View style={[styles.row, styles.privacyNote]}>

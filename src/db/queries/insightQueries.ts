@@ -1,7 +1,10 @@
+import {EPOCH_TIMESTAMP} from '@domain/entity';
+import type {Insight} from '@domain/insights/insight';
+
 import type {SqlExecutor} from '../connection';
 import {JSON_LIST} from '../sqlFragments';
 import {insightTable} from '../tables/insightTable';
-import {createEntityQueries, selectRows} from './entityQueries';
+import {createEntityQueries} from './entityQueries';
 
 export function createInsightQueries(executor: SqlExecutor) {
   return {
@@ -9,11 +12,18 @@ export function createInsightQueries(executor: SqlExecutor) {
 
     /** Returns the cards that have evidence, newest first. */
     listVisible: () =>
-      selectRows(
-        executor,
-        insightTable,
-        'WHERE evidence IS NOT NULL ORDER BY createdAt DESC, rowid',
+      executor.selectAll<Pick<Insight, 'id' | 'state' | 'refIds'> & {evidence: string}>(
+        `SELECT id, state, refIds, evidence FROM insights WHERE evidence IS NOT NULL
+        ORDER BY createdAt DESC, rowid`,
       ),
+
+    async listVisibleIdsExcept(ids: readonly string[]): Promise<string[]> {
+      const rows = await executor.selectAll<{id: string}>(
+        `SELECT id FROM insights WHERE evidence IS NOT NULL AND id NOT IN ${JSON_LIST}`,
+        [JSON.stringify(ids)],
+      );
+      return rows.map(row => row.id);
+    },
 
     async countUnread(): Promise<number> {
       const row = await executor.selectFirst<{unreadCount: number}>(
@@ -22,12 +32,17 @@ export function createInsightQueries(executor: SqlExecutor) {
       return row?.unreadCount ?? 0;
     },
 
-    /** Hides every card whose id is not in `ids`. It keeps `state`, `updatedAt` and `syncState`. */
-    clearEvidenceExcept: (ids: readonly string[]) =>
-      executor.execute(
-        `UPDATE insights SET evidence = NULL, refIds = '[]'
-        WHERE evidence IS NOT NULL AND id NOT IN ${JSON_LIST}`,
-        [JSON.stringify(ids)],
-      ),
+    /** Deletes the cards without a tombstone. One whose state was changed keeps only that state. */
+    async withdrawByIds(ids: readonly string[]): Promise<void> {
+      const idList = JSON.stringify(ids);
+      await executor.execute(`DELETE FROM insights WHERE id IN ${JSON_LIST} AND updatedAt = ?`, [
+        idList,
+        EPOCH_TIMESTAMP,
+      ]);
+      await executor.execute(
+        `UPDATE insights SET evidence = NULL, refIds = '[]' WHERE id IN ${JSON_LIST}`,
+        [idList],
+      );
+    },
   };
 }

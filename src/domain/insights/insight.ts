@@ -1,4 +1,7 @@
+import {EPOCH_TIMESTAMP} from '@domain/entity';
 import type {Entity, Timestamp} from '@domain/types';
+
+import type {InsightEvidence} from './evidence';
 
 export const INSIGHT_KINDS = [
   'moodSpend',
@@ -29,4 +32,30 @@ export interface Insight extends Entity {
   evidence: string | null;
   state: InsightState;
   createdAt: Timestamp;
+}
+
+/** A card that the journal supports now. `id` is the same every time that it is generated. */
+export interface InsightDraft {
+  id: string;
+  refIds: string[];
+  evidence: InsightEvidence;
+}
+
+/** Returns the row of `draft`. It keeps the state and the stamps of `stored`, if there is one. */
+export function buildInsight(
+  {id, refIds, evidence}: InsightDraft,
+  stored: Insight | undefined,
+  now: Date,
+): Insight {
+  return {
+    state: 'unread',
+    createdAt: now.toISOString(),
+    updatedAt: EPOCH_TIMESTAMP,
+    syncState: 'clean',
+    ...stored,
+    id,
+    kind: evidence.kind,
+    refIds: JSON.stringify(refIds),
+    evidence: JSON.stringify(evidence),
+  };
 }

@@ -1,7 +1,7 @@
 import {getDayOfMonth} from '@domain/dates/calendarDate';
 import {countDaysInMonth, toCalendarMonth} from '@domain/dates/calendarMonth';
 import {sumAmounts} from '@domain/money/statistics';
-import type {CalendarDate, DailyTotal, DecimalString, SpendingTotal} from '@domain/types';
+import type {CalendarDate, DailyTotal, DecimalString} from '@domain/types';
 import Decimal from 'decimal.js';
 
 import {countUnconverted, sumTotals} from './breakdown';
@@ -23,8 +23,9 @@ export interface MonthEstimate {
   dailyAverage: DecimalString;
   elapsedDayCount: number;
   remainingDayCount: number;
-  /** The expenses and due bills that the estimate omits because they have no exchange rate. */
+  /** The expenses, and then the due bills, that the estimate omits for lack of an exchange rate. */
   unconvertedCount: number;
+  unconvertedBillCount: number;
   isEarly: boolean;
 }
 
@@ -34,7 +35,7 @@ export interface MonthEstimate {
  */
 export function estimateMonthEnd(
   monthTotals: readonly DailyTotal[],
-  dueBills: Pick<SpendingTotal, 'total' | 'unconvertedCount'>,
+  dueBills: {total: DecimalString; unconvertedBillCount: number},
   today: CalendarDate,
 ): MonthEstimate {
   const elapsedDayCount = getDayOfMonth(today);
@@ -62,7 +63,8 @@ export function estimateMonthEnd(
     dailyAverage: roundDerivedAmount(nonBillTotal.dividedBy(elapsedDayCount)),
     elapsedDayCount,
     remainingDayCount,
-    unconvertedCount: countUnconverted([...monthTotals, dueBills]),
+    unconvertedCount: countUnconverted(monthTotals),
+    unconvertedBillCount: dueBills.unconvertedBillCount,
     isEarly: elapsedDayCount < MIN_RELIABLE_DAY_COUNT,
   };
 }

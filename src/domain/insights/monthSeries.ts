@@ -53,3 +53,13 @@ export function sumWeekday(dailyTotals: readonly DailyTotal[], weekdayIndex: num
     total: sumAmounts(days.map(({nonBillTotal}) => nonBillTotal)).toFixed(),
   };
 }
+
+/** Returns how `total` relates to `previousTotal`, and their absolute difference. */
+export function compareTotals(total: DecimalString, previousTotal: DecimalString) {
+  const difference = Decimal.sub(total, previousTotal);
+  const direction = difference.isPositive() ? 'more' : 'less';
+  return {
+    relation: difference.isZero() ? 'same' : direction,
+    difference: difference.abs().toFixed(),
+  } as const;
+}

@@ -1,4 +1,5 @@
 import {ConnectionsScreen} from '@screens/ConnectionsScreen';
+import {InsightInboxScreen} from '@screens/InsightInboxScreen';
 
 import type {ScreenMap} from '../types';
 
@@ -7,4 +8,7 @@ export type InsightRouteParams = {
   InsightInbox: undefined;
 };
 
-export const INSIGHT_SCREENS: ScreenMap<InsightRouteParams> = {Connections: ConnectionsScreen};
+export const INSIGHT_SCREENS: ScreenMap<InsightRouteParams> = {
+  Connections: ConnectionsScreen,
+  InsightInbox: InsightInboxScreen,
+};

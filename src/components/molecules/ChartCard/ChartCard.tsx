@@ -1,26 +1,18 @@
-import {AppText} from '@components/atoms/AppText';
 import {Card} from '@components/atoms/Card';
-import type {PropsWithChildren} from 'react';
+import type {ComponentProps, PropsWithChildren} from 'react';
 import {StyleSheet, View} from 'react-native';
 
-interface ChartCardProps extends PropsWithChildren {
-  title: string;
-  /** Plain text opposite the title. */
-  detail?: string;
-}
+import {SectionHeader} from '../SectionHeader';
 
-export function ChartCard({title, detail, children}: ChartCardProps) {
+/** A card with its section header inside it. */
+export function ChartCard({
+  children,
+  ...headerProps
+}: PropsWithChildren<ComponentProps<typeof SectionHeader>>) {
   return (
     <Card>
       <View style={styles.header}>
-        <AppText role="heading" variant="section" style={styles.title}>
-          {title}
-        </AppText>
-        {detail !== undefined && (
-          <AppText variant="caption" color="textSecondary">
-            {detail}
-          </AppText>
-        )}
+        <SectionHeader {...headerProps} />
       </View>
       {children}
     </Card>
@@ -28,6 +20,6 @@ export function ChartCard({title, detail, children}: ChartCardProps) {
 }
 
 const styles = StyleSheet.create({
-  header: {flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: 12},
-  title: {flexGrow: 1, flexShrink: 1},
+  // Cancels the spacing that SectionHeader has for its position between cards.
+  header: {marginHorizontal: -4, marginTop: -6, marginBottom: 2},
 });
