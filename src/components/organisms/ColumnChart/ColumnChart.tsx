@@ -13,8 +13,6 @@ const MAX_BAR_WIDTH = 56;
 const BAR_WIDTH_FRACTION = 0.72;
 const BAR_RADIUS = 10;
 const VALUE_TEXT_HEIGHT = 22;
-/** BarChart draws its tallest bar this far below its own top edge. */
-const BAR_CHART_TOP_PADDING = 10;
 
 export interface ChartColumn {
   key: string;
@@ -49,7 +47,7 @@ export function ColumnChart({columns}: {columns: readonly ChartColumn[]}) {
       showsHorizontalScrollIndicator={false}
       onLayout={event => setAvailableWidth(event.nativeEvent.layout.width)}
       style={[styles.chart, availableWidth === 0 && styles.unmeasured]}>
-      <View aria-hidden style={styles.bars}>
+      <View aria-hidden style={[styles.bars, {left: (columnWidth - barWidth) / 2}]}>
         <BarChart
           data={columns.map(column => ({
             value: getBarHeight(column),
@@ -61,7 +59,7 @@ export function ColumnChart({columns}: {columns: readonly ChartColumn[]}) {
           barWidth={barWidth}
           barBorderRadius={BAR_RADIUS}
           spacing={columnWidth - barWidth}
-          initialSpacing={(columnWidth - barWidth) / 2}
+          initialSpacing={0}
           endSpacing={0}
           xAxisThickness={0}
           yAxisThickness={0}
@@ -128,10 +126,9 @@ const styles = StyleSheet.create({
   unmeasured: {opacity: 0},
   bars: {
     position: 'absolute',
-    top: VALUE_TEXT_HEIGHT - BAR_CHART_TOP_PADDING,
+    top: VALUE_TEXT_HEIGHT,
     right: 0,
     bottom: 0,
-    left: 0,
     overflow: 'hidden',
     pointerEvents: 'none',
   },
