@@ -49,7 +49,7 @@ const editForm = defineStateGroup('bill-form-edit', async app => {
   await app.pressControl(app.t('bills.edit'));
 });
 const today = defineStateGroup('bills-today', app =>
-  scrollToControl(app, app.t('bills.today.markPaid', {name: 'Mobile plan'})),
+  scrollToControl(app, app.t('bills.today.payBill', {name: 'Mobile plan'})),
 );
 const field = defineStateGroup('bill-field', async ({pressControl, t}) => {
   await pressControl(t('navigation.newExpense'));

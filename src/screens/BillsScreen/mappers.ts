@@ -1,7 +1,8 @@
 import type {BillOverview} from '@domain/bills/billOverview';
 import {DUE_STATUSES, getDueStatus} from '@domain/bills/dueStatus';
 import type {CalendarDate} from '@domain/types';
-import type {BillBadge} from '@screens/partials/BillListItem';
+
+import type {BillBadge} from './partials/BillListItem';
 
 /** Returns the sections that have bills, overdue first. */
 export function groupByDueStatus(overviews: readonly BillOverview[], today: CalendarDate) {

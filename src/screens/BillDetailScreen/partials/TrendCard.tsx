@@ -17,7 +17,7 @@ export function TrendCard({overview}: {overview: BillOverview}) {
   const {t} = useTranslation();
   const formatter = useFormatter();
   const navigation = useNavigation();
-  const {bill, recentPayments, trend} = overview;
+  const {bill, recentPayments, trend, priceChange} = overview;
   const [firstPayment, secondPayment] = recentPayments;
   if (!firstPayment || !secondPayment) {
     return null;
@@ -35,8 +35,9 @@ export function TrendCard({overview}: {overview: BillOverview}) {
       onPress: () => navigation.navigate('ExpenseForm', {expenseId: id}),
     };
   });
+  const isFlatUntilLatest = trend?.direction === 'flat' && priceChange !== null;
   const sentence = trend
-    ? t(`bills.chart.${trend.direction}`, {
+    ? t(`bills.chart.${isFlatUntilLatest ? 'flatUntilLatest' : trend.direction}`, {
         amount: formatter.formatAmount(Decimal.abs(trend.slope).toFixed(), bill.currency),
         period: t(`bills.periods.${bill.cadence}`),
         start: formatOccurrence(firstPayment.dueDate, bill.cadence, formatter).long,

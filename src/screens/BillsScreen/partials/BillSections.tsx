@@ -4,11 +4,11 @@ import {SegmentedControl} from '@components/molecules/SegmentedControl';
 import type {BillOverview} from '@domain/bills/billOverview';
 import {BILL_TYPES, type BillType} from '@domain/types';
 import {useToday} from '@hooks/useDeviceState';
-import {BillListItem} from '@screens/partials/BillListItem';
 import {Fragment, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 
 import {groupByDueStatus, selectBadge} from '../mappers';
+import {BillListItem} from './BillListItem';
 import {NoBillsState} from './NoBillsState';
 
 const TYPE_FILTERS = ['all', ...BILL_TYPES] as const;

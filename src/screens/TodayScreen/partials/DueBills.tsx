@@ -1,12 +1,18 @@
-import {IconButton} from '@components/atoms/IconButton';
+import {Button} from '@components/atoms/Button';
+import {CategoryTile} from '@components/atoms/CategoryTile';
+import {Icon} from '@components/atoms/Icon';
 import {ErrorState} from '@components/molecules/ErrorState';
+import {ListRow} from '@components/molecules/ListRow';
 import {RowGroup} from '@components/molecules/RowGroup';
 import {SectionHeader} from '@components/molecules/SectionHeader';
 import {type DueStatus, getDueStatus} from '@domain/bills/dueStatus';
-import {faCheck} from '@fortawesome/free-solid-svg-icons/faCheck';
+import type {Bill} from '@domain/types';
+import {faCircleExclamation} from '@fortawesome/free-solid-svg-icons/faCircleExclamation';
 import {useToday} from '@hooks/useDeviceState';
+import {useDueText} from '@hooks/useDueText';
+import {useLabels} from '@hooks/useLabels';
+import {useFormatter} from '@i18n/FormatterProvider';
 import {useNavigation} from '@react-navigation/native';
-import {BillListItem} from '@screens/partials/BillListItem';
 import {useBillPaymentSheet} from '@screens/partials/BillPaymentSheet';
 import {useListBillsQuery} from '@store/endpoints/billEndpoints';
 import {useTranslation} from 'react-i18next';
@@ -37,21 +43,7 @@ export function DueBills() {
           />
           <RowGroup>
             {dueBills.map(bill => (
-              <View key={bill.id} style={styles.row}>
-                <View style={styles.bill}>
-                  <BillListItem
-                    bill={bill}
-                    badge={getDueStatus(bill, today) === 'overdue' ? 'overdue' : null}
-                  />
-                </View>
-                <IconButton
-                  icon={faCheck}
-                  color="onAccentSoft"
-                  background="accentSoft"
-                  accessibilityLabel={t('bills.today.markPaid', {name: bill.name})}
-                  onPress={() => paymentSheet.openSheet(bill)}
-                />
-              </View>
+              <DueBillRow key={bill.id} bill={bill} onPay={() => paymentSheet.openSheet(bill)} />
             ))}
           </RowGroup>
         </>
@@ -61,7 +53,38 @@ export function DueBills() {
   );
 }
 
+function DueBillRow({bill, onPay}: {bill: Bill; onPay(): void}) {
+  const {t} = useTranslation();
+  const {formatAmount} = useFormatter();
+  const {getCategory} = useLabels();
+  const navigation = useNavigation();
+  const dueText = useDueText(bill);
+  const isOverdue = getDueStatus(bill, useToday()) === 'overdue';
+  return (
+    <View style={styles.row}>
+      <View style={styles.bill}>
+        <ListRow
+          title={bill.name}
+          subtitle={`${dueText} · ${formatAmount(bill.expectedAmount, bill.currency)}`}
+          subtitleLeading={
+            isOverdue && <Icon icon={faCircleExclamation} size={12} color="onNoticeSoft" />
+          }
+          leading={<CategoryTile category={getCategory(bill.categoryId)} />}
+          onPress={() => navigation.navigate('BillDetail', {billId: bill.id})}
+        />
+      </View>
+      <Button
+        isCompact
+        variant={isOverdue ? 'primary' : 'muted'}
+        label={t('bills.today.pay')}
+        accessibilityLabel={t('bills.today.payBill', {name: bill.name})}
+        onPress={onPay}
+      />
+    </View>
+  );
+}
+
 const styles = StyleSheet.create({
-  row: {flexDirection: 'row', alignItems: 'center', gap: 10, marginRight: -4},
+  row: {flexDirection: 'row', alignItems: 'center', gap: 8},
   bill: {flex: 1},
 });

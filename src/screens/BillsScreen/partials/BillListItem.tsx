@@ -4,18 +4,16 @@ import {CategoryTile} from '@components/atoms/CategoryTile';
 import {ListRow} from '@components/molecules/ListRow';
 import type {TrendDirection} from '@domain/bills/trend';
 import type {Bill} from '@domain/types';
+import {useDueText} from '@hooks/useDueText';
 import {useLabels} from '@hooks/useLabels';
 import {useFormatter} from '@i18n/FormatterProvider';
 import {useNavigation} from '@react-navigation/native';
+import {BillTrendBadge} from '@screens/partials/BillTrendBadge';
 import {memo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 
-import {BillTrendBadge} from '../BillTrendBadge';
-import {useDueText} from './useDueText';
-
 const BADGE_TONES = {
-  overdue: 'notice',
   anomaly: 'notice',
   priceChange: 'notice',
   unused: 'neutral',
