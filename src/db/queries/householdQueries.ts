@@ -1,5 +1,27 @@
-import type {SqlExecutor} from '../connection';
+import type {CalendarMonth} from '@domain/types';
 
-export function createHouseholdQueries(_executor: SqlExecutor) {
-  return {};
+import type {SqlExecutor} from '../connection';
+import {householdProfileTable} from '../tables/householdProfileTable';
+import {householdSummaryTable} from '../tables/householdSummaryTable';
+import {createEntityQueries, selectRows} from './entityQueries';
+
+export function createHouseholdQueries(executor: SqlExecutor) {
+  return {
+    profiles: createEntityQueries(executor, householdProfileTable),
+    summaries: createEntityQueries(executor, householdSummaryTable),
+
+    listSummariesByMonth: (month: CalendarMonth) =>
+      selectRows(executor, householdSummaryTable, 'WHERE month = ? ORDER BY senderName, id', [
+        month,
+      ]),
+
+    /** Returns the months that have a received summary, latest first. */
+    async listReceivedMonths(): Promise<CalendarMonth[]> {
+      const rows = await executor.selectAll<{month: CalendarMonth}>(
+        `SELECT DISTINCT month FROM householdSummaries
+        WHERE direction = 'received' ORDER BY month DESC`,
+      );
+      return rows.map(row => row.month);
+    },
+  };
 }

@@ -19,3 +19,11 @@ export interface HouseholdProfile extends Entity {
   /** JSON text that matches `householdSelectionSchema`. */
   selection: string;
 }
+
+export interface ProfileInput extends HouseholdSelection {
+  displayName: string;
+}
+
+export function parseSelection(profile: HouseholdProfile): HouseholdSelection {
+  return householdSelectionSchema.parse(JSON.parse(profile.selection));
+}

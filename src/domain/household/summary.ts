@@ -1,17 +1,22 @@
 import {MAX_NAME_LENGTH} from '@domain/labels';
-import type {CalendarMonth, Entity} from '@domain/types';
+import {sumAmounts} from '@domain/money/statistics';
+import type {CalendarMonth, DecimalString, Entity} from '@domain/types';
 import {z} from 'zod';
 
-export const MAX_SUMMARY_LINE_COUNT = 500;
+const MAX_SUMMARY_LINE_COUNT = 1000;
 export const SUMMARY_DIRECTIONS = ['sent', 'received'] as const;
 
 const nameSchema = z.string().trim().min(1).max(MAX_NAME_LENGTH);
-const keySchema = z.string().regex(/^[\w-]{1,64}$/);
+/** A key indexes plain objects, so it must not name an inherited property such as `constructor`. */
+const keySchema = z
+  .string()
+  .regex(/^[\w-]{1,64}$/)
+  .refine(key => !(key in Object.prototype));
 
 const summaryLineSchema = z.object({
   type: z.enum(['category', 'bill']),
   name: nameSchema,
-  /** The id of a built-in category, equal in every journal. Null on every other line. */
+  /** The id of a built-in category that the sender has not renamed. Null on every other line. */
   builtInId: keySchema.nullable(),
   icon: keySchema,
   color: keySchema,
@@ -52,4 +57,12 @@ export interface StoredSummary extends Entity, Omit<HouseholdSummary, 'lines'> {
 
 export function buildSummaryId(senderId: string, month: CalendarMonth): string {
   return `${senderId}:${month}`;
+}
+
+export function parseStoredSummary(row: StoredSummary): HouseholdSummary {
+  return householdSummarySchema.parse({...row, lines: JSON.parse(row.lines)});
+}
+
+export function sumLines(lines: readonly Pick<SummaryLine, 'amount'>[]): DecimalString {
+  return sumAmounts(lines.map(line => line.amount)).toFixed();
 }

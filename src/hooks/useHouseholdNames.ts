@@ -1,0 +1,18 @@
+import {BUILT_IN_CATEGORIES} from '@data/builtInLabels';
+import type {HouseholdMember} from '@domain/household/comparison';
+import type {SummaryLine} from '@domain/household/summary';
+import {useTranslation} from 'react-i18next';
+
+/** The names of summary lines and household members in the current language. */
+export function useHouseholdNames() {
+  const {t} = useTranslation();
+  return {
+    getLineName({builtInId, name}: SummaryLine): string {
+      const builtIn = BUILT_IN_CATEGORIES.find(({id}) => id === builtInId);
+      return builtIn ? t(`labels.categories.${builtIn.id}`) : name;
+    },
+
+    getMemberName: ({isOwn, senderName}: HouseholdMember): string =>
+      isOwn ? t('household.you') : senderName,
+  };
+}
