@@ -1,6 +1,5 @@
 import {
   addCalendarDays,
-  addCalendarMonths,
   toCalendarDate,
   toLocalInstant,
   toTimeOfDay,
@@ -23,16 +22,30 @@ import {
 } from './sampleHabits';
 
 const SEED = 20_270_121;
-const MONTH_COUNT = 6;
+/** A fixed count gives the same sequence of days, and so the same insights, on any start date. */
+const DAY_COUNT = 184;
 const JOURNAL_PROBABILITY = 0.6;
 const WEIGHTED_MOODS = MOODS.flatMap(mood => Array<Mood>(MOOD_WEIGHTS[mood]).fill(mood));
 const TODAY_MERCHANTS = ['Corner Café', 'Green Market'];
+/** Added to a recent day, these make it a 30-day high, which gives it an inbox card. */
+const OVERSPEND_MERCHANTS = [
+  'Green Market',
+  'Noodle Bar',
+  'Online shop',
+  'Picture House',
+  'Pharmacy',
+];
+const OVERSPEND_DAY_OFFSET = -2;
 
 interface SampleDay {
   date: CalendarDate;
   mood: Mood;
   habits: PurchaseHabit[];
   hasText: boolean;
+}
+
+function selectHabits(merchants: string[]): PurchaseHabit[] {
+  return PURCHASE_HABITS.filter(habit => merchants.includes(habit.merchant));
 }
 
 async function writeDay(
@@ -74,7 +87,7 @@ export async function seedSampleJournal(services: Services): Promise<void> {
     await savePayWithSource(services, source);
   }
   for (
-    let date = addCalendarMonths(today, -MONTH_COUNT);
+    let date = addCalendarDays(today, -DAY_COUNT);
     date < today;
     date = addCalendarDays(date, 1)
   ) {
@@ -89,6 +102,16 @@ export async function seedSampleJournal(services: Services): Promise<void> {
       hasText: random.nextFraction() < JOURNAL_PROBABILITY,
     });
   }
-  const todayHabits = PURCHASE_HABITS.filter(habit => TODAY_MERCHANTS.includes(habit.merchant));
-  await writeDay(services, random, {date: today, mood: 'calm', habits: todayHabits, hasText: true});
+  await writeDay(services, random, {
+    date: today,
+    mood: 'calm',
+    habits: selectHabits(TODAY_MERCHANTS),
+    hasText: true,
+  });
+  await writeDay(services, random, {
+    date: addCalendarDays(today, OVERSPEND_DAY_OFFSET),
+    mood: 'stressed',
+    habits: selectHabits(OVERSPEND_MERCHANTS),
+    hasText: true,
+  });
 }

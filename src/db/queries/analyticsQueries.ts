@@ -6,7 +6,7 @@ import type {CalendarDate, CalendarMonth, DateRange, Mood, SpendingTotal} from '
 import type {SqlExecutor} from '../connection';
 import {buildDecimalSql} from '../sqlFragments';
 import {buildExpenseCondition} from './expenseFilterSql';
-import {createMoodDayQueries, TRACKED_DAY_CONDITION} from './moodDayQueries';
+import {createMoodDayQueries, TRACKED_DAY_CLAUSES} from './moodDayQueries';
 
 const DAY_PERIOD_CASES = DAY_PERIODS.map(({name, startTime, endTime}) => {
   const operator = startTime <= endTime ? 'AND' : 'OR';
@@ -73,8 +73,8 @@ export function createAnalyticsQueries(executor: SqlExecutor) {
       rowCount: number,
     ): Promise<CalendarDate[]> {
       const rows = await executor.selectAll<{date: CalendarDate}>(
-        `SELECT date FROM journalEntries AS days LEFT JOIN dailyTotals USING (date)
-        WHERE searchText <> '' AND ${TRACKED_DAY_CONDITION} AND ifnull(unconvertedCount, 0) = 0
+        `SELECT date FROM journalEntries AS days ${TRACKED_DAY_CLAUSES}
+          AND searchText <> '' AND ifnull(unconvertedCount, 0) = 0
         ORDER BY ifnull(nonBillThousandths, 0) ${sortOrder}, date DESC LIMIT ?`,
         [startDate, endDate, rowCount],
       );

@@ -4,6 +4,8 @@ import {type DecimalString, MOODS} from '@domain/types';
 import Decimal from 'decimal.js';
 
 export const BREAKDOWN_GROUPS = ['category', 'mood', 'kind'] as const;
+/** The first key of the mood breakdown, so that rent is not attributed to the mood of its day. */
+export const BILL_PAYMENTS_KEY = 'billPayments';
 
 export type BreakdownGroup = (typeof BREAKDOWN_GROUPS)[number];
 
@@ -25,7 +27,9 @@ export function buildGroupFilter(group: BreakdownGroup, keys: (string | null)[])
     case 'category':
       return {categoryIds: keys.filter(key => key !== null)};
     case 'mood':
-      return {moods: [...MOODS, null].filter(mood => keys.includes(mood))};
+      return keys.includes(BILL_PAYMENTS_KEY)
+        ? {isBillPayment: true}
+        : {isBillPayment: false, moods: [...MOODS, null].filter(mood => keys.includes(mood))};
     case 'kind':
       return {kindIds: keys};
   }

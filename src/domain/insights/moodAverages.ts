@@ -74,16 +74,23 @@ function buildClearComparison(subject: MoodAverage, averages: readonly MoodAvera
   return baseline ? {isClear: true, subject, baseline} : null;
 }
 
+function isReverse(first: MoodComparison, second: MoodComparison): boolean {
+  return first.subject === second.baseline && first.baseline === second.subject;
+}
+
 /**
- * Returns one comparison for each clear mood. Without one, it compares the highest average with
- * the lowest. `averages` must be in descending order; with fewer than two the result is empty.
+ * Returns one comparison for each clear mood, and no pair twice. Without a clear mood, it compares
+ * the highest average with the lowest. `averages` must be in descending order.
  */
 export function compareMoods(averages: readonly MoodAverage[]): MoodComparison[] {
   const clearComparisons = averages
     .filter(({isClear}) => isClear)
     .flatMap(subject => buildClearComparison(subject, averages) ?? []);
   if (clearComparisons.length > 0) {
-    return clearComparisons;
+    return clearComparisons.filter(
+      (comparison, index) =>
+        !clearComparisons.slice(0, index).some(earlier => isReverse(comparison, earlier)),
+    );
   }
   const [subject, ...lowerAverages] = averages;
   const baseline = lowerAverages.at(-1);

@@ -18,10 +18,10 @@ const CHECKPOINTS = [
 /** After the last checkpoint, its window advances in steps of this many mood days. */
 const WINDOW_STEP_DAY_COUNT = 365;
 
-/** The `dayCount` mood days that follow the first `offset` ones. */
+/** The `dayCount` mood days before the last `omittedDayCount`, which await the next checkpoint. */
 interface EvaluationWindow {
-  offset: number;
   dayCount: number;
+  omittedDayCount: number;
   minZScore: number;
 }
 
@@ -36,14 +36,15 @@ export function findEvaluationWindow(moodDayCount: number): EvaluationWindow | n
   if (!checkpoint) {
     return null;
   }
-  const stepCount = Math.floor((moodDayCount - checkpoint.dayCount) / WINDOW_STEP_DAY_COUNT);
-  return {...checkpoint, offset: stepCount * WINDOW_STEP_DAY_COUNT};
+  const omittedDayCount = (moodDayCount - checkpoint.dayCount) % WINDOW_STEP_DAY_COUNT;
+  return {...checkpoint, omittedDayCount};
 }
 
 /** Returns the moods whose |z| over `windowDays` is at least `minZScore`, strongest first. */
 export function findMoodPatterns(windowDays: readonly MoodDay[], minZScore: number): MoodPattern[] {
   return runRankSumTest(windowDays)
-    .filter(({dayCount, zScore}) => dayCount >= MIN_MOOD_DAY_COUNT && Math.abs(zScore) >= minZScore)
+    .filter(({dayCount}) => Math.min(dayCount, windowDays.length - dayCount) >= MIN_MOOD_DAY_COUNT)
+    .filter(({zScore}) => Math.abs(zScore) >= minZScore)
     .sort((first, second) => Math.abs(second.zScore) - Math.abs(first.zScore))
     .map(({mood, zScore}) => ({mood, direction: zScore > 0 ? 'higher' : 'lower'}));
 }

@@ -28,7 +28,13 @@ export function ConnectionsScreen() {
         onSelect={setPeriod}
       />
       <QueryView query={query} skeleton={{cardHeights: [216, 44], rowCount: 5}}>
-        {connections => <ConnectionsContent connections={connections} onSetMood={moodSheet.show} />}
+        {connections => (
+          <ConnectionsContent
+            connections={connections}
+            period={period}
+            onSetMood={moodSheet.show}
+          />
+        )}
       </QueryView>
       <MoodSheet date={today} isVisible={moodSheet.isVisible} onClose={moodSheet.hide} />
     </StackScreenLayout>

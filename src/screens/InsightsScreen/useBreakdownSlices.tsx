@@ -4,6 +4,7 @@ import {MoodFace} from '@components/atoms/MoodFace';
 import type {DonutSlice} from '@components/organisms/DonutChart';
 import {getCategoryColor, MOOD_COLORS} from '@constants/colors';
 import {
+  BILL_PAYMENTS_KEY,
   type BreakdownGroup,
   buildGroupFilter,
   type GroupTotal,
@@ -12,6 +13,7 @@ import {
 import {type DateRange, MOODS} from '@domain/types';
 import type {IconDefinition} from '@fortawesome/fontawesome-svg-core';
 import {faEllipsis} from '@fortawesome/free-solid-svg-icons/faEllipsis';
+import {faFileInvoice} from '@fortawesome/free-solid-svg-icons/faFileInvoice';
 import {faMinus} from '@fortawesome/free-solid-svg-icons/faMinus';
 import {faTag} from '@fortawesome/free-solid-svg-icons/faTag';
 import {useLabels} from '@hooks/useLabels';
@@ -33,7 +35,7 @@ export function useBreakdownSlices(
   range: DateRange,
 ) {
   const {t} = useTranslation();
-  const {isDark} = useTheme();
+  const {colors, isDark} = useTheme();
   const navigation = useNavigation();
   const {getCategory, kinds} = useLabels();
 
@@ -56,6 +58,9 @@ export function useBreakdownSlices(
       };
     },
     mood(key) {
+      if (key === BILL_PAYMENTS_KEY) {
+        return buildAppearance(t('navigation.tabs.Bills'), faFileInvoice, 'indigo');
+      }
       const mood = MOODS.find(candidate => candidate === key);
       return mood
         ? {
@@ -93,6 +98,9 @@ export function useBreakdownSlices(
   }
   const remainder = groupTotals.slice(MAX_SLICE_COUNT - 1);
   const remainderLabel = t('insights.breakdown.more', {total: remainder.length});
-  const remainderSlice = buildSlice(remainder, buildAppearance(remainderLabel, faEllipsis));
+  const remainderSlice = buildSlice(remainder, {
+    ...buildAppearance(remainderLabel, faEllipsis),
+    color: colors.chartMuted,
+  });
   return {allSlices, donutSlices: [...allSlices.slice(0, MAX_SLICE_COUNT - 1), remainderSlice]};
 }

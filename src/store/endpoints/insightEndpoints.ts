@@ -2,6 +2,7 @@ import {generateInsights} from '@useCases/insights/generateInsights';
 import {countUnreadInsights, loadInbox, setInsightState} from '@useCases/insights/inbox';
 import {loadConnections} from '@useCases/insights/loadConnections';
 import {loadInsights} from '@useCases/insights/loadInsights';
+import {loadJournalDaysBySpending} from '@useCases/insights/loadJournalDaysBySpending';
 import {loadMonthOutlook} from '@useCases/insights/loadMonthOutlook';
 
 import {api, createQueryFn} from '../api';
@@ -12,6 +13,7 @@ export const {
   useLoadMonthOutlookQuery,
   useLoadInsightsQuery,
   useLoadConnectionsQuery,
+  useLoadJournalDaysBySpendingQuery,
   useGenerateInsightsQuery,
   useLoadInboxQuery,
   useCountUnreadInsightsQuery,
@@ -28,6 +30,10 @@ export const {
     }),
     loadConnections: build.query({
       queryFn: createQueryFn(loadConnections),
+      providesTags: ['Expense', 'Mood'],
+    }),
+    loadJournalDaysBySpending: build.query({
+      queryFn: createQueryFn(loadJournalDaysBySpending),
       providesTags: ['Expense', 'Mood', 'Journal'],
     }),
     // A query although it writes, so that it runs again after every mutation of what it reads.

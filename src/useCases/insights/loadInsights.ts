@@ -2,7 +2,7 @@ import type {Queries} from '@db/repository';
 import {addCalendarDays} from '@domain/dates/calendarDate';
 import {getMonthRange, offsetMonth, toCalendarMonth} from '@domain/dates/calendarMonth';
 import {listTrendingBills, summarizeWaste} from '@domain/insights/billFindings';
-import {countUnconverted, sumTotals} from '@domain/insights/breakdown';
+import {BILL_PAYMENTS_KEY, countUnconverted, sumTotals} from '@domain/insights/breakdown';
 import {findComparisonRange, getElapsedRange} from '@domain/insights/monthSeries';
 import {
   calculateTypicalDay,
@@ -21,9 +21,11 @@ const MONTH_OFFSETS = [-5, -4, -3, -2, -1, 0] as const;
 export type MonthInsights = NonNullable<Awaited<ReturnType<typeof loadInsights>>>;
 
 async function readBreakdowns({totals}: Queries, range: DateRange) {
+  const billTotal = await totals.sumMatching({...range, isBillPayment: true});
+  const billTotals = billTotal.expenseCount > 0 ? [{...billTotal, key: BILL_PAYMENTS_KEY}] : [];
   return {
     category: await totals.sumByGroup('category', range),
-    mood: await totals.sumByGroup('mood', range),
+    mood: [...billTotals, ...(await totals.sumByGroup('mood', {...range, isBillPayment: false}))],
     kind: await totals.sumByGroup('kind', range),
   };
 }

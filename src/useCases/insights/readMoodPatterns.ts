@@ -17,6 +17,9 @@ export async function readMoodPatterns(
   if (!evaluationWindow) {
     return [];
   }
-  const {offset, dayCount, minZScore} = evaluationWindow;
-  return findMoodPatterns(await analytics.listMoodDays(range, offset, dayCount), minZScore);
+  const {dayCount, omittedDayCount, minZScore} = evaluationWindow;
+  return findMoodPatterns(
+    await analytics.listMoodDays(range, dayCount, omittedDayCount),
+    minZScore,
+  );
 }

@@ -111,6 +111,7 @@ export function CumulativeChart({
             spacing={spacing}
             initialSpacing={MARKER_RADIUS}
             endSpacing={0}
+            overflowBottom={MARKER_RADIUS}
             xAxisColor={colors.brandOverlay}
             yAxisThickness={0}
             yAxisLabelWidth={0}

@@ -2,6 +2,7 @@ import {Button} from '@components/atoms/Button';
 import {Callout} from '@components/molecules/Callout';
 import {EmptyState} from '@components/molecules/EmptyState';
 import {MIN_PATTERN_DAY_COUNT} from '@domain/insights/moodPatterns';
+import type {ConnectionPeriod} from '@domain/insights/periods';
 import {faCircleNodes} from '@fortawesome/free-solid-svg-icons/faCircleNodes';
 import {faFaceSmile} from '@fortawesome/free-solid-svg-icons/faFaceSmile';
 import {faMugHot} from '@fortawesome/free-solid-svg-icons/faMugHot';
@@ -16,12 +17,13 @@ import {MoodAveragesCard} from './MoodAveragesCard';
 
 interface ConnectionsContentProps {
   connections: Connections;
+  period: ConnectionPeriod;
   onSetMood(): void;
 }
 
-export function ConnectionsContent({connections, onSetMood}: ConnectionsContentProps) {
+export function ConnectionsContent({connections, period, onSetMood}: ConnectionsContentProps) {
   const {t} = useTranslation();
-  const {comparison, differenceSource, averages, journalDays} = connections;
+  const {comparison, differenceSource, averages} = connections;
   const confidenceNote = comparison?.isClear
     ? t('insights.connections.clearNote')
     : t('insights.connections.earlyNote', {total: MIN_PATTERN_DAY_COUNT});
@@ -41,7 +43,7 @@ export function ConnectionsContent({connections, onSetMood}: ConnectionsContentP
       <MoodAveragesCard connections={connections} />
       {comparison && <Callout tone="neutral" message={confidenceNote} />}
       <LowSpendCard averages={averages} />
-      <JournalDays journalDays={journalDays} />
+      <JournalDays period={period} />
     </>
   );
 }

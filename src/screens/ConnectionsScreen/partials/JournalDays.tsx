@@ -1,24 +1,35 @@
+import {ErrorState} from '@components/molecules/ErrorState';
 import {SectionHeader} from '@components/molecules/SectionHeader';
 import {SegmentedControl} from '@components/molecules/SegmentedControl';
 import {JournalDayCard} from '@components/organisms/JournalDayCard';
+import type {ConnectionPeriod} from '@domain/insights/periods';
 import type {JournalDay} from '@domain/journal/journalDay';
+import {useToday} from '@hooks/useDeviceState';
 import {useExcerptQuote} from '@hooks/useExcerptQuote';
 import {useFormatter} from '@i18n/FormatterProvider';
 import {useNavigation} from '@react-navigation/native';
-import type {Connections} from '@useCases/insights/loadConnections';
+import {useLoadJournalDaysBySpendingQuery} from '@store/endpoints/insightEndpoints';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 
 const SELECTIONS = ['highest', 'lowest'] as const;
 
 /** Journal days paired with their spending. Renders nothing when the period has no entry. */
-export function JournalDays({journalDays}: Pick<Connections, 'journalDays'>) {
+export function JournalDays({period}: {period: ConnectionPeriod}) {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const {formatDayTitle} = useFormatter();
   const quoteExcerpt = useExcerptQuote();
   const [selection, setSelection] = useState<(typeof SELECTIONS)[number]>('highest');
-  if (journalDays.highest.length === 0) {
+  const {
+    data: days = [],
+    isError,
+    refetch,
+  } = useLoadJournalDaysBySpendingQuery({period, selection, today: useToday()});
+  if (isError) {
+    return <ErrorState onRetry={refetch} />;
+  }
+  if (days.length === 0) {
     return null;
   }
 
@@ -44,7 +55,7 @@ export function JournalDays({journalDays}: Pick<Connections, 'journalDays'>) {
         selectedValue={selection}
         onSelect={setSelection}
       />
-      {journalDays[selection].map(day => (
+      {days.map(day => (
         <JournalDayCard
           key={day.date}
           day={day}

@@ -4,7 +4,13 @@ import {ChartCard} from '@components/molecules/ChartCard';
 import {SegmentedControl} from '@components/molecules/SegmentedControl';
 import {DonutChart} from '@components/organisms/DonutChart';
 import {Sheet, SheetBody} from '@components/organisms/Sheet';
-import {BREAKDOWN_GROUPS, type BreakdownGroup, calculateShare} from '@domain/insights/breakdown';
+import {
+  BILL_PAYMENTS_KEY,
+  BREAKDOWN_GROUPS,
+  type BreakdownGroup,
+  calculateShare,
+  sumTotals,
+} from '@domain/insights/breakdown';
 import {useVisibility} from '@hooks/useVisibility';
 import {useFormatter} from '@i18n/FormatterProvider';
 import type {MonthInsights} from '@useCases/insights/loadInsights';
@@ -21,12 +27,23 @@ export function BreakdownCard({insights: {breakdowns, range, total}}: {insights:
   const [group, setGroup] = useState<BreakdownGroup>('category');
   const {allSlices, donutSlices} = useBreakdownSlices(group, breakdowns[group], range);
   const title = t('insights.breakdown.title');
-  const [largest] = breakdowns[group];
-  const share = formatPercent(calculateShare(largest?.total ?? 0, total));
-  const caption =
-    largest?.key === null && group !== 'category'
-      ? t(`insights.breakdown.unlabelled.${group}`, {share})
-      : t('insights.breakdown.caption', {name: allSlices[0]?.label ?? '', share});
+
+  function getCaption(): string {
+    const groupTotals = breakdowns[group].filter(({key}) => key !== BILL_PAYMENTS_KEY);
+    const [largest] = groupTotals;
+    if (!largest) {
+      return t('insights.breakdown.onlyBills');
+    }
+    const share = formatPercent(calculateShare(largest.total, sumTotals(groupTotals)));
+    if (largest.key === null && group !== 'category') {
+      return t(`insights.breakdown.unlabelled.${group}`, {share});
+    }
+    const name = allSlices[breakdowns[group].indexOf(largest)]?.label ?? '';
+    return t(group === 'mood' ? 'insights.breakdown.moodCaption' : 'insights.breakdown.caption', {
+      name,
+      share,
+    });
+  }
 
   return (
     <ChartCard
@@ -45,7 +62,7 @@ export function BreakdownCard({insights: {breakdowns, range, total}}: {insights:
         onSelect={setGroup}
       />
       <DonutChart slices={donutSlices} accessibilityLabel={title} />
-      <Callout message={caption} />
+      <Callout message={getCaption()} />
       <Sheet isVisible={sheet.isVisible} onClose={sheet.hide} title={title}>
         <SheetBody>
           {allSlices.map(slice => (

@@ -44,6 +44,12 @@ export function EstimateButton({estimate}: {estimate: MonthEstimate}) {
 }
 
 const styles = StyleSheet.create({
-  button: {justifyContent: 'center', minHeight: SIZES.touchTarget, maxWidth: '100%'},
+  button: {
+    alignItems: 'flex-end',
+    marginLeft: 'auto',
+    justifyContent: 'center',
+    minHeight: SIZES.touchTarget,
+    maxWidth: '100%',
+  },
   label: {flexDirection: 'row', alignItems: 'center', gap: 5},
 });

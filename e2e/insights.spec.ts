@@ -1,0 +1,26 @@
+import {expect} from '@playwright/test';
+
+import {test} from './support/fixtures';
+import {SAMPLE_SCENARIO} from './support/screenStates';
+
+test('follows a clear pattern from Insights to its expenses', async ({app}) => {
+  await app.openApp(SAMPLE_SCENARIO);
+
+  await app.pressControl('Insights');
+  await app.pressControl(/^Stressed days often cost more/);
+  await app.expectText('Clear pattern');
+  await app.pressControl(/^Stressed days, /);
+
+  await app.expectText(/a day, with bills left out/);
+  await app.expectText('Noodle Bar');
+});
+
+test('clears the unread badge when every card is marked as read', async ({app}) => {
+  await app.openApp(SAMPLE_SCENARIO);
+
+  await app.pressControl(/^Insight Inbox, \d+ new/);
+  await app.pressControl('Mark all as read');
+  await app.pressControl('Back');
+
+  await expect(app.getControl('Insight Inbox')).toBeVisible();
+});
