@@ -54,10 +54,12 @@ function buildAmountKey({amount, currency}: StoredExpense | PlannedExpense): str
 }
 
 /** Pairs rows with stored expenses. A stored expense duplicates at most one row. */
-export function createDuplicateFinder(isAppExport: boolean) {
+export function createDuplicateFinder(isAppExport: boolean, knownDuplicates: LikelyDuplicate[]) {
   const storedExpensesByKey = new Map<string, StoredExpense[]>();
   const storedAmountKeys = new Set<string>();
-  const pairedIds = new Set<string>();
+  const pairedIds = new Set(
+    knownDuplicates.flatMap(pair => [pair.expense.id, pair.storedExpense.id]),
+  );
   const getPayeeKey = memoize(toPayeeKey);
 
   function hasCompatibleMerchant(row: PlannedExpense, stored: StoredExpense): boolean {

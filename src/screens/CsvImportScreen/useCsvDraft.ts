@@ -48,6 +48,7 @@ export function useCsvDraft() {
   );
 
   const picking = useSubmit(async () => {
+    setDraft(null);
     const file = await fileTransfer.pickFile(MAX_CSV_BYTE_COUNT);
     if (file) {
       await reading.start(file, {});

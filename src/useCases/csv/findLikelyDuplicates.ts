@@ -16,25 +16,27 @@ interface DuplicateSearch {
   /** The stored expenses that other rows of the file account for. */
   repeatedIds: ReadonlySet<string>;
   isAppExport: boolean;
+  /** Pairs found by other means. The result includes them. */
+  knownDuplicates: LikelyDuplicate[];
 }
 
 export async function findLikelyDuplicates(
   {imports}: Queries,
-  {rows, repeatedIds, isAppExport}: DuplicateSearch,
+  {rows, repeatedIds, isAppExport, knownDuplicates}: DuplicateSearch,
   reportProgress: ReportProgress,
 ): Promise<LikelyDuplicate[]> {
   const range = extendDateRange(null, rows);
   if (!range) {
     return [];
   }
-  const finder = createDuplicateFinder(isAppExport);
+  const finder = createDuplicateFinder(isAppExport, knownDuplicates);
   await imports.visitExpensePages(getDuplicateSearchRange(range), page => {
     finder.addStoredExpenses(page.filter(({id}) => !repeatedIds.has(id)));
     return reportProgress(0);
   });
 
   const candidateRows = rows.filter(finder.hasStoredAmount);
-  const duplicates: LikelyDuplicate[] = [];
+  const duplicates = [...knownDuplicates];
   for (const [ruleIndex, rule] of DUPLICATE_RULES.entries()) {
     await processInBatches(
       candidateRows,
@@ -42,5 +44,5 @@ export async function findLikelyDuplicates(
       batch => duplicates.push(...finder.pairRows(batch, rule)),
     );
   }
-  return duplicates;
+  return duplicates.sort((first, second) => first.expense.lineNumber - second.expense.lineNumber);
 }

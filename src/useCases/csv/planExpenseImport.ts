@@ -66,12 +66,14 @@ export async function planExpenseImport(
 ): Promise<ExpenseImportPlan> {
   const {repository, settingsStorage} = services;
   const {homeCurrency} = await settingsStorage.loadSettings();
+  const {isAppExport} = result;
   const deriveId = createExpenseIdDeriver(result);
   const {newRows, repeatedRows, repeatedIds} = await separateNewRows(
     repository,
     {
       tableName: 'expenses',
       rows: result.expenseRows,
+      isAppExport,
       assignId: row => ({id: deriveId(row), ...row, currency: row.currency ?? homeCurrency}),
     },
     scaleProgress(reportProgress, 0, 0.3),
@@ -82,22 +84,20 @@ export async function planExpenseImport(
   );
   const rows = newRows.filter(row => !isOversized(row));
 
-  const search = {rows, repeatedIds, isAppExport: result.isAppExport};
   const {duplicatePayments, ...bills} = await planBills(
     services,
-    search,
+    // In this app's export, a row that names no bill is known not to be a bill payment.
+    {rows: isAppExport ? rows.filter(row => row.billName !== null) : rows, repeatedIds},
     scaleProgress(reportProgress, 0.3, 0.6),
   );
-  const equalAmountDuplicates = await findLikelyDuplicates(
+  const duplicates = await findLikelyDuplicates(
     repository,
-    search,
+    {rows, repeatedIds, isAppExport, knownDuplicates: duplicatePayments},
     scaleProgress(reportProgress, 0.6, 0.8),
   );
-  const duplicateByRow = new Map(
-    [...duplicatePayments, ...equalAmountDuplicates].map(pair => [pair.expense, pair]),
-  );
 
-  const expenses = rows.filter(row => !duplicateByRow.has(row));
+  const duplicateRows = new Set(duplicates.map(({expense}) => expense));
+  const expenses = rows.filter(row => !duplicateRows.has(row));
   let summary = EMPTY_SUMMARY;
   await processInBatches(expenses, scaleProgress(reportProgress, 0.8, 1), batch => {
     summary = extendSummary(summary, batch);
@@ -106,9 +106,7 @@ export async function planExpenseImport(
     type: 'expenses',
     expenses,
     summary,
-    duplicates: [...duplicateByRow.values()].sort(
-      (first, second) => first.expense.lineNumber - second.expense.lineNumber,
-    ),
+    duplicates,
     excludedRows: repeatedRows.concat(
       result.skippedRows,
       newRows.filter(isOversized).map(toOversizedRow),

@@ -1,6 +1,5 @@
 import type {Queries} from '@db/repository';
 import type {ImportedTableName} from '@domain/csvImport/importHistory';
-import {isImportedId} from '@domain/csvImport/importIds';
 import type {ExcludedRow} from '@domain/csvImport/importPlan';
 import type {ReportProgress} from '@domain/progress';
 
@@ -9,6 +8,7 @@ import {processInBatches} from './batches';
 interface RowSource<Row, PlannedRow> {
   tableName: ImportedTableName;
   rows: readonly Row[];
+  isAppExport?: boolean;
   assignId(row: Row): PlannedRow;
 }
 
@@ -18,10 +18,10 @@ interface RowSource<Row, PlannedRow> {
  */
 export async function separateNewRows<Row, PlannedRow extends {id: string; lineNumber: number}>(
   {imports}: Queries,
-  {tableName, rows, assignId}: RowSource<Row, PlannedRow>,
+  {tableName, rows, isAppExport = false, assignId}: RowSource<Row, PlannedRow>,
   reportProgress: ReportProgress,
 ) {
-  const deletedIds = await imports.findDeletedIds(tableName);
+  const deletedIds = isAppExport ? new Set() : await imports.findDeletedIds(tableName);
   const newRows: PlannedRow[] = [];
   const repeatedRows: ExcludedRow[] = [];
   const repeatedIds = new Set<string>();
@@ -32,7 +32,7 @@ export async function separateNewRows<Row, PlannedRow extends {id: string; lineN
       plannedRows.map(({id}) => id),
     );
     for (const row of plannedRows) {
-      if (storedIds.has(row.id) || (deletedIds.has(row.id) && isImportedId(row.id))) {
+      if (storedIds.has(row.id) || deletedIds.has(row.id)) {
         repeatedRows.push({lineNumber: row.lineNumber, reason: 'alreadyImported'});
         repeatedIds.add(row.id);
       } else {
