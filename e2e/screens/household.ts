@@ -9,6 +9,9 @@ import {
 } from '../support/screenStates';
 
 const SUMMARY_BYTES = readFileSync('test/fixtures/household-summary-v1.json');
+const NO_RATE_SUMMARY_BYTES = Buffer.from(
+  JSON.stringify({...JSON.parse(SUMMARY_BYTES.toString()), currency: 'XTS', usdRate: null}),
+);
 
 function openHousehold({openDrawerDestination, t}: AppDriver) {
   return openDrawerDestination(t('navigation.drawer.Household'));
@@ -48,6 +51,9 @@ export const SCREEN_STATES: ScreenState[] = [
     pressControl(/^Partner/),
   ),
   household.defineState('no-selection', EMPTY_SCENARIO, app => pickSummary(app, SUMMARY_BYTES)),
+  household.defineState('missing-rate', EMPTY_SCENARIO, app =>
+    pickSummary(app, NO_RATE_SUMMARY_BYTES),
+  ),
   household.defineState('import-error', EMPTY_SCENARIO, app =>
     pickSummary(app, SUMMARY_BYTES.subarray(0, 200)),
   ),

@@ -10,7 +10,7 @@ import {type HouseholdSummary, sumLines, type SummaryLine} from './summary';
 
 export interface HouseholdMember extends HouseholdSummary {
   isOwn: boolean;
-  /** The position in `HouseholdComparison.members`. */
+  /** 0 for the user. The other members count from 1. */
   index: number;
   /** The sum of `lines` in the user's home currency. Null while a rate is missing. */
   homeTotal: DecimalString | null;
@@ -125,7 +125,7 @@ export function compareSummaries({
   const members = summaries.map((summary, index) => ({
     ...summary,
     isOwn: summary === ownSummary,
-    index,
+    index: ownSummary ? index : index + 1,
     homeTotal: convertAmount(sumLines(summary.lines), summary.currency),
   }));
   const convertedMembers = members.filter(isConverted);

@@ -12,6 +12,11 @@ const keySchema = z
   .string()
   .regex(/^[\w-]{1,64}$/)
   .refine(key => !(key in Object.prototype));
+/** Normalizes to UTC with milliseconds, so that two timestamps compare as text. */
+const timestampSchema = z.iso
+  .datetime({offset: true})
+  .transform(text => new Date(text).toISOString())
+  .pipe(z.iso.datetime());
 
 const summaryLineSchema = z.object({
   type: z.enum(['category', 'bill']),
@@ -31,7 +36,7 @@ export const householdSummarySchema = z.object({
   senderName: nameSchema,
   month: z.string().regex(/^[12]\d{3}-(0[1-9]|1[0-2])$/),
   /** Orders the summaries of one sender and month. */
-  createdAt: z.iso.datetime({precision: 3}),
+  createdAt: timestampSchema,
   /** The sender's home currency, and the currency of every line. */
   currency: z.string().regex(/^[A-Z]{3}$/),
   /** The sender's units of `currency` for one USD, so that every phone converts at one rate. */

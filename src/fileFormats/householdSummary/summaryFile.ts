@@ -6,11 +6,13 @@ import {normalizeText} from '@domain/text';
 import {ensureString} from 'ensure-string';
 import {z} from 'zod';
 
+import {ARCHIVE_FORMAT} from '../archive/archiveFormat';
+
 export const MAX_SUMMARY_BYTE_COUNT = MAX_SUMMARY_MEGABYTES * BYTES_PER_MEGABYTE;
 
 const SUMMARY_FORMAT = 'spentiment-household-summary';
 const SUMMARY_VERSION = 1;
-const BACKUP_MARKER = /"format"\s*:\s*"spentiment-backup"/;
+const BACKUP_MARKER = new RegExp(`"format"\\s*:\\s*"${ARCHIVE_FORMAT}"`);
 
 const formatSchema = z.object({format: z.literal(SUMMARY_FORMAT)});
 const newerVersionSchema = z.object({version: z.int().gt(SUMMARY_VERSION)});

@@ -31,40 +31,44 @@ export function HouseholdScreen({navigation}: RootScreenProps<'Household'>) {
   }
 
   return (
-    <StackScreenLayout
-      title={t('navigation.drawer.Household')}
-      headerAction={
-        <View style={styles.monthChip}>
-          <Chip
-            label={`${capitalizeText(formatMonth(month, 'shortMonth'))} ${month.slice(0, 4)}`}
-            accessibilityLabel={t('household.chooseMonth', {month: monthTitle})}
-            trailingIcon={faChevronDown}
-            onPress={openMonthSheet}
-          />
-        </View>
-      }
-      footer={
-        hasReceivedSummary && <HouseholdFooter onShare={openSharing} onImport={pickSummary} />
-      }>
-      <QueryView query={query} skeleton={{cardHeights: [210, 160]}}>
-        {household => (
-          <>
-            {hasReceivedSummary ? (
-              <HouseholdOverview household={household} onShare={openSharing} />
-            ) : (
-              <NoSummariesState
-                household={household}
-                onShare={openSharing}
-                onImport={pickSummary}
-              />
-            )}
-            <OtherMonths months={household.otherMonths} onSelect={selectMonth} />
-          </>
-        )}
-      </QueryView>
+    <>
+      <StackScreenLayout
+        // Another month starts at the top of the scroll view.
+        key={month}
+        title={t('navigation.drawer.Household')}
+        headerAction={
+          <View style={styles.monthChip}>
+            <Chip
+              label={`${capitalizeText(formatMonth(month, 'shortMonth'))} ${month.slice(0, 4)}`}
+              accessibilityLabel={t('household.chooseMonth', {month: monthTitle})}
+              trailingIcon={faChevronDown}
+              onPress={openMonthSheet}
+            />
+          </View>
+        }
+        footer={
+          hasReceivedSummary && <HouseholdFooter onShare={openSharing} onImport={pickSummary} />
+        }>
+        <QueryView query={query} skeleton={{cardHeights: [210, 160]}}>
+          {household => (
+            <>
+              {hasReceivedSummary ? (
+                <HouseholdOverview household={household} onShare={openSharing} />
+              ) : (
+                <NoSummariesState
+                  household={household}
+                  onShare={openSharing}
+                  onImport={pickSummary}
+                />
+              )}
+              <OtherMonths months={household.otherMonths} onSelect={selectMonth} />
+            </>
+          )}
+        </QueryView>
+      </StackScreenLayout>
       {monthSheetElement}
       <ImportErrorDialog {...errorDialogProps} onRetry={pickSummary} />
-    </StackScreenLayout>
+    </>
   );
 }
 

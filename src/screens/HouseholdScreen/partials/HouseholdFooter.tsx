@@ -22,7 +22,8 @@ export function HouseholdFooter({onShare, onImport}: HouseholdFooterProps) {
       />
       <Button
         icon={faArrowUpFromBracket}
-        label={t('household.shareSummary')}
+        label={t('household.shareSummaryShort')}
+        accessibilityLabel={t('household.shareSummary')}
         onPress={onShare}
         style={styles.shareButton}
       />
