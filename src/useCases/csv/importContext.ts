@@ -5,8 +5,10 @@ import {
 } from '@domain/csvImport/importedItems';
 import type {ImportedTableName} from '@domain/csvImport/importHistory';
 import {createEditStamp} from '@domain/entity';
+import type {ReportProgress} from '@domain/progress';
 
 import type {WriteContext} from '../writeContext';
+import {processInBatches} from './batches';
 
 export interface ImportContext extends WriteContext {
   importId: string;
@@ -35,12 +37,15 @@ export async function omitStoredRows<Row extends {id: string}>(
   {queries}: ImportContext,
   tableName: ImportedTableName,
   rows: readonly Row[],
+  reportProgress: ReportProgress,
 ): Promise<Row[]> {
-  const storedIds = await queries.imports.findStoredIds(
-    tableName,
-    rows.map(({id}) => id),
-  );
-  return rows.filter(({id}) => !storedIds.has(id));
+  const newRows: Row[] = [];
+  await processInBatches(rows, reportProgress, async batch => {
+    const ids = batch.map(({id}) => id);
+    const storedIds = await queries.imports.findStoredIds(tableName, ids);
+    newRows.push(...batch.filter(({id}) => !storedIds.has(id)));
+  });
+  return newRows;
 }
 
 type TableQueries = {

@@ -83,6 +83,7 @@ export async function planExpenseImport(
     await repository.exchangeRates.getRateTable(),
   );
   const rows = newRows.filter(row => !isOversized(row));
+  const labels = await planLabels(services, rows, translatedLabels);
 
   const {duplicatePayments, ...bills} = await planBills(
     services,
@@ -112,6 +113,6 @@ export async function planExpenseImport(
       newRows.filter(isOversized).map(toOversizedRow),
     ),
     ...bills,
-    ...(await planLabels(services, rows, translatedLabels)),
+    ...labels,
   };
 }

@@ -69,17 +69,22 @@ export async function writeImportedExpenses(
 ): Promise<PlannedExpense[]> {
   const {queries, now, homeCurrency} = context;
   const chosenRows = plan.expenses.concat(listIncludedDuplicates(plan, choices));
-  const rows = await omitStoredRows(context, 'expenses', chosenRows);
+  const rows = await omitStoredRows(
+    context,
+    'expenses',
+    chosenRows,
+    scaleProgress(reportProgress, 0, 0.02),
+  );
   const rates = await queries.exchangeRates.getRateTable();
   const getLabelIds = await writeImportedLabels(
     context,
     {plan, choices, rows},
-    scaleProgress(reportProgress, 0, 0.01),
+    scaleProgress(reportProgress, 0.02, 0.03),
   );
   const getMoodEntryId = await writeExpenseMoods(
     context,
     rows,
-    scaleProgress(reportProgress, 0.01, 0.05),
+    scaleProgress(reportProgress, 0.03, 0.05),
   );
 
   async function saveRows(batch: PlannedExpense[], bill?: Bill): Promise<Expense[]> {

@@ -56,10 +56,15 @@ export async function writeImportedMoods(
   choices: ImportChoices,
   reportProgress: ReportProgress,
 ): Promise<PlannedMood[]> {
-  const rows = await omitStoredRows(context, 'moodEntries', plan.moods);
+  const rows = await omitStoredRows(
+    context,
+    'moodEntries',
+    plan.moods,
+    scaleProgress(reportProgress, 0, 0.05),
+  );
   const days = [...groupRows(rows, row => row.localDate).values()];
   const entries: MoodEntry[] = [];
-  await processInBatches(days, scaleProgress(reportProgress, 0, 0.2), batch => {
+  await processInBatches(days, scaleProgress(reportProgress, 0.05, 0.2), batch => {
     for (const dayRows of batch) {
       dayRows.forEach((row, index) =>
         entries.push(buildMoodEntry(row, index, choices, context.now)),
