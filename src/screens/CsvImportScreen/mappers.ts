@@ -27,9 +27,7 @@ export function describeImportedCount({expenseCount, moodCount}: CsvImport, t: T
 /** A null in `labelIds` is a label that the import creates. */
 export function describeNewLabels(labelIds: (string | null)[], t: TFunction): string {
   const newCount = labelIds.filter(id => id === null).length;
-  return newCount === 0
-    ? t('csv.labels.allMatched')
-    : t('csv.labels.newCount', {newCount, total: labelIds.length});
+  return newCount === 0 ? t('csv.labels.allMatched') : t('csv.labels.newCount', {newCount});
 }
 
 export function describeColumn(columns: CsvColumn[], index: number, t: TFunction): string {

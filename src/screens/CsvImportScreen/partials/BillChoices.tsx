@@ -26,7 +26,11 @@ export function BillChoices({
   const {getCategory} = useLabels();
 
   function renderLink({bill, payments}: BillLink) {
-    const details = [t('csv.bills.payments', {count: payments.length}), payments[0]?.merchant];
+    const merchant = payments[0]?.merchant;
+    const details = [
+      t('csv.bills.payments', {count: payments.length}),
+      merchant !== bill.name && merchant,
+    ];
     return (
       <ChoiceRow
         key={bill.id}
