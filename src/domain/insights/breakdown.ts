@@ -4,7 +4,7 @@ import {type DecimalString, MOODS} from '@domain/types';
 import Decimal from 'decimal.js';
 
 export const BREAKDOWN_GROUPS = ['category', 'mood', 'kind'] as const;
-/** The first key of the mood breakdown, so that rent is not attributed to the mood of its day. */
+/** The first key of the mood and kind breakdowns, so rent is not attributed to its day's mood. */
 export const BILL_PAYMENTS_KEY = 'billPayments';
 
 export type BreakdownGroup = (typeof BREAKDOWN_GROUPS)[number];
@@ -23,15 +23,16 @@ export interface DayBreakdown {
 
 /** Returns the filter that matches the expenses whose value of `group` is one of `keys`. */
 export function buildGroupFilter(group: BreakdownGroup, keys: (string | null)[]): ExpenseFilter {
+  if (keys.includes(BILL_PAYMENTS_KEY)) {
+    return {isBillPayment: true};
+  }
   switch (group) {
     case 'category':
       return {categoryIds: keys.filter(key => key !== null)};
     case 'mood':
-      return keys.includes(BILL_PAYMENTS_KEY)
-        ? {isBillPayment: true}
-        : {isBillPayment: false, moods: [...MOODS, null].filter(mood => keys.includes(mood))};
+      return {isBillPayment: false, moods: [...MOODS, null].filter(mood => keys.includes(mood))};
     case 'kind':
-      return {kindIds: keys};
+      return {isBillPayment: false, kindIds: keys};
   }
 }
 

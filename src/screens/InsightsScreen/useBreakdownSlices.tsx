@@ -24,7 +24,7 @@ import {useTranslation} from 'react-i18next';
 const MAX_SLICE_COUNT = 5;
 const ICON_SIZE = 26;
 /** A kind has no color of its own, so it takes the one at its index in the list of kinds. */
-const KIND_COLOR_KEYS = ['indigo', 'teal', 'pink', 'orange', 'purple', 'green', 'blue', 'amber'];
+const KIND_COLOR_KEYS = ['green', 'cyan', 'pink', 'orange', 'purple', 'teal', 'amber', 'brown'];
 
 type SliceAppearance = Pick<DonutSlice, 'label' | 'color' | 'icon'>;
 
@@ -58,9 +58,6 @@ export function useBreakdownSlices(
       };
     },
     mood(key) {
-      if (key === BILL_PAYMENTS_KEY) {
-        return buildAppearance(t('navigation.tabs.Bills'), faFileInvoice, 'indigo');
-      }
       const mood = MOODS.find(candidate => candidate === key);
       return mood
         ? {
@@ -79,6 +76,12 @@ export function useBreakdownSlices(
     },
   };
 
+  function getAppearance(key: string | null): SliceAppearance {
+    return key === BILL_PAYMENTS_KEY
+      ? buildAppearance(t('navigation.tabs.Bills'), faFileInvoice, 'indigo')
+      : appearanceGetters[group](key);
+  }
+
   function buildSlice(members: readonly GroupTotal[], appearance: SliceAppearance): DonutSlice {
     const keys = members.map(({key}) => key);
     const filter = {...range, ...buildGroupFilter(group, keys)};
@@ -90,9 +93,7 @@ export function useBreakdownSlices(
     };
   }
 
-  const allSlices = groupTotals.map(member =>
-    buildSlice([member], appearanceGetters[group](member.key)),
-  );
+  const allSlices = groupTotals.map(member => buildSlice([member], getAppearance(member.key)));
   if (allSlices.length <= MAX_SLICE_COUNT) {
     return {allSlices, donutSlices: allSlices};
   }

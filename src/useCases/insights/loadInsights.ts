@@ -23,10 +23,11 @@ export type MonthInsights = NonNullable<Awaited<ReturnType<typeof loadInsights>>
 async function readBreakdowns({totals}: Queries, range: DateRange) {
   const billTotal = await totals.sumMatching({...range, isBillPayment: true});
   const billTotals = billTotal.expenseCount > 0 ? [{...billTotal, key: BILL_PAYMENTS_KEY}] : [];
+  const nonBillFilter = {...range, isBillPayment: false};
   return {
     category: await totals.sumByGroup('category', range),
-    mood: [...billTotals, ...(await totals.sumByGroup('mood', {...range, isBillPayment: false}))],
-    kind: await totals.sumByGroup('kind', range),
+    mood: [...billTotals, ...(await totals.sumByGroup('mood', nonBillFilter))],
+    kind: [...billTotals, ...(await totals.sumByGroup('kind', nonBillFilter))],
   };
 }
 

@@ -29,6 +29,18 @@ it('counts an unconverted expense instead of adding it', async () => {
   expect(await loadMonth()).toMatchObject({total: '5', unconvertedCount: 1});
 });
 
+it('attributes a bill payment to no mood', async () => {
+  await addDays(services, '2027-01-03', [{mood: 'happy', total: '20'}]);
+  await addPaidBill(services, ['1500'], {nextDueDate: '2027-02-03'});
+
+  const {breakdowns} = await loadMonth();
+
+  expect(breakdowns.mood).toMatchObject([
+    {key: 'billPayments', total: '1500'},
+    {key: 'happy', total: '20'},
+  ]);
+});
+
 describe('with expenses since 1 November', () => {
   beforeEach(async () => {
     await addExpense(services, {amount: '1', localDate: '2026-11-01'});

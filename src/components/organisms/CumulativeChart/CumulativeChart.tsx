@@ -10,11 +10,12 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {LineChart} from 'react-native-gifted-charts';
 
-const PLOT_HEIGHT = 84;
-/** LineChart adds 10 dp above the plot, and the marker can extend below it. */
-const CHART_HEIGHT = PLOT_HEIGHT + 16;
+const PLOT_HEIGHT = 88;
+/** Excludes the space that LineChart reserves for axis labels of its own. */
+const CHART_HEIGHT = PLOT_HEIGHT + 12;
 const MARKER_RADIUS = 6;
-const MAX_COORDINATE = 100;
+/** Coordinates are in dp above the axis. The highest leaves room for the marker. */
+const MAX_COORDINATE = PLOT_HEIGHT - MARKER_RADIUS;
 const PROJECTION_DASHES = [2, 6];
 const AXIS_LABEL_WIDTH = 52;
 
@@ -92,7 +93,6 @@ export function CumulativeChart({
             areaChart1
             color1={colors.accent}
             thickness1={3}
-            zIndex1={2}
             startFillColor1={colors.accent}
             endFillColor1={colors.accent}
             startOpacity={0.22}
@@ -107,11 +107,10 @@ export function CumulativeChart({
             strokeLinecap="round"
             width={width}
             height={PLOT_HEIGHT}
-            maxValue={MAX_COORDINATE}
+            maxValue={PLOT_HEIGHT}
             spacing={spacing}
             initialSpacing={MARKER_RADIUS}
             endSpacing={0}
-            overflowBottom={MARKER_RADIUS}
             xAxisColor={colors.brandOverlay}
             yAxisThickness={0}
             yAxisLabelWidth={0}

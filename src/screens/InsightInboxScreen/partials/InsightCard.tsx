@@ -72,20 +72,16 @@ export function InsightCard({card, actions}: {card: InboxCard; actions: InboxAct
         <AppText color="textSecondary">{text.body}</AppText>
       </Touchable>
       <View style={styles.buttons}>
-        {evidence.kind === 'waste' && (
+        {evidence.kind === 'waste' ? (
           <Button
             isCompact
             variant="brand"
             label={t('bills.usage.mark')}
             onPress={() => actions.markUsed(evidence.billId, evidence.lastUsedAt)}
           />
+        ) : (
+          <Button isCompact variant="brand" label={t(getOpenLabelKey(card))} onPress={openCard} />
         )}
-        <Button
-          isCompact
-          variant={evidence.kind === 'waste' ? 'muted' : 'brand'}
-          label={t(getOpenLabelKey(card))}
-          onPress={openCard}
-        />
         <Button
           isCompact
           variant="muted"

@@ -39,10 +39,13 @@ export function BreakdownCard({insights: {breakdowns, range, total}}: {insights:
       return t(`insights.breakdown.unlabelled.${group}`, {share});
     }
     const name = allSlices[breakdowns[group].indexOf(largest)]?.label ?? '';
-    return t(group === 'mood' ? 'insights.breakdown.moodCaption' : 'insights.breakdown.caption', {
-      name,
-      share,
-    });
+    return t(
+      group === 'category' ? 'insights.breakdown.caption' : 'insights.breakdown.nonBillCaption',
+      {
+        name,
+        share,
+      },
+    );
   }
 
   return (

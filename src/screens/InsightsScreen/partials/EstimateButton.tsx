@@ -45,8 +45,6 @@ export function EstimateButton({estimate}: {estimate: MonthEstimate}) {
 
 const styles = StyleSheet.create({
   button: {
-    alignItems: 'flex-end',
-    marginLeft: 'auto',
     justifyContent: 'center',
     minHeight: SIZES.touchTarget,
     maxWidth: '100%',

@@ -6,15 +6,16 @@ import {findLargestTotal} from '@domain/insights/breakdown';
 import {sumWeekday} from '@domain/insights/monthSeries';
 import {capitalizeText} from '@domain/text';
 import {useFormatter} from '@i18n/FormatterProvider';
-import {useNavigation} from '@react-navigation/native';
 import type {MonthInsights} from '@useCases/insights/loadInsights';
 import {useTranslation} from 'react-i18next';
+
+import {useAmountColumn} from '../useAmountColumn';
 
 /** Renders nothing when the month has only bill payments. */
 export function WeekdayCard({dailyTotals}: Pick<MonthInsights, 'dailyTotals'>) {
   const {t} = useTranslation();
-  const navigation = useNavigation();
-  const {firstWeekdayIndex, formatAmount, formatCompactAmount, formatWeekday} = useFormatter();
+  const buildColumn = useAmountColumn();
+  const {firstWeekdayIndex, formatAmount, formatWeekday} = useFormatter();
   const weekdays = listWeekdayIndexes(firstWeekdayIndex).map(index =>
     sumWeekday(dailyTotals, index),
   );
@@ -22,19 +23,15 @@ export function WeekdayCard({dailyTotals}: Pick<MonthInsights, 'dailyTotals'>) {
   if (!largest) {
     return null;
   }
-  const columns = weekdays.map(({weekdayIndex, dates, total}) => {
-    const title = capitalizeText(formatWeekday(weekdayIndex));
-    return {
-      key: title,
-      value: Number(total),
-      valueText: formatCompactAmount(total),
+  const columns = weekdays.map(({weekdayIndex, dates, total}) =>
+    buildColumn({
+      title: capitalizeText(formatWeekday(weekdayIndex)),
       label: formatWeekday(weekdayIndex, 'shortWeekday'),
-      accessibilityLabel: `${title}, ${formatAmount(total)}`,
+      total,
+      filter: {dates, isBillPayment: false},
       isHighlighted: weekdayIndex === largest.weekdayIndex,
-      onPress: () =>
-        navigation.navigate('ExpenseList', {title, filter: {dates, isBillPayment: false}}),
-    };
-  });
+    }),
+  );
   return (
     <ChartCard title={t('insights.weekdays.title')} detail={t('insights.billsLeftOut')}>
       <ColumnChart columns={columns} />
