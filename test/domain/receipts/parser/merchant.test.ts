@@ -7,6 +7,11 @@ describe('choice of the merchant', () => {
       ['00412', 'Corner Market', 'Total 24.50'],
       'Corner Market',
     ],
+    [
+      'skips the customer',
+      ['Blue Heron', '128 Harbor Street', 'Invoice', 'Acme Ltd'],
+      'Blue Heron',
+    ],
     ['skips a document title', ['TAX INVOICE', 'Corner Market'], 'Corner Market'],
     ['skips a slogan', ['Fresh every day', 'Corner Market', '128 Harbor Street'], 'Corner Market'],
     ['skips a handwritten note', ['team lunch', 'BLUE HERON', '128 Harbor Street'], 'BLUE HERON'],
@@ -54,6 +59,12 @@ describe('extent of the name', () => {
   it.each([
     ['removes a greeting', ['Welcome to Corner Market!'], 'Corner Market'],
     ['removes a title on the same row', ['Corner Market TAX INVOICE'], 'Corner Market'],
+    ['removes a serial number', ['#0042 Corner Market'], 'Corner Market'],
+    [
+      'joins a name on three lines',
+      ['Blue Heron', 'Enterprise (North', 'Quay) Ltd'],
+      'Blue Heron Enterprise (North Quay) Ltd',
+    ],
     ['removes decoration', ['*** Corner Market ***'], 'Corner Market'],
     ['removes a registration number', ['BLUE HERON SDN BHD (123456-X)'], 'BLUE HERON SDN BHD'],
     ['removes a telephone number', ['Corner Market Tel 555-010-2030'], 'Corner Market'],

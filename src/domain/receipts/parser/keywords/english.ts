@@ -19,7 +19,7 @@ export const ENGLISH_KEYWORDS: KeywordTable = {
   card: `card, visa, master, amex, american express, discover, credit, debit, maestro, eftpos,
     contactless`,
   change: 'change, chng, cg',
-  inclusive: 'incl, inc, including, inclusive, include, total incl, with, after',
+  inclusive: 'incl, inc, including, inclusive, clusive, include, total incl, with, after',
   includedTax: 'total includes, total included, included in, incl in',
   taxSummary: 'summary, analysis, breakdown, tax code, tax rate, vat rate, gst rate',
   informational: `saving, you saved, points, remaining, available, card balance, new balance,

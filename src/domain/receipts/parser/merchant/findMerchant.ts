@@ -1,4 +1,4 @@
-import {hasKeyword} from '../keywords/matchKeywords';
+import {findKeywords, hasKeyword} from '../keywords/matchKeywords';
 import {
   convertToConfidence,
   MISSING_FIELD,
@@ -11,6 +11,7 @@ import {countLetters, type HeaderLine, isGeneric, readHeaderLines} from './heade
 const SUFFICIENT_SCORE = 3.5;
 const MAX_FRAGMENT_LETTER_COUNT = 3;
 const MAX_CONTINUATION_WORD_COUNT = 2;
+const UNOPENED_PARENTHESIS = /^[^(\d]*\)/;
 const LOWER_CASE_PHRASE = / [a-z]+ [a-z]+$/;
 
 interface MerchantCandidate extends HeaderLine {
@@ -26,6 +27,14 @@ function includesDetails(lines: HeaderLine[]): boolean {
   return lines.some(({type}) => type === 'details');
 }
 
+/** A name below the merchant's details and the document's title is usually the customer's. */
+function isBelowLetterhead({linesAbove}: MerchantCandidate): boolean {
+  return linesAbove.some(
+    ({text}, index) =>
+      hasKeyword(text, 'boilerplate') && includesDetails(linesAbove.slice(0, index)),
+  );
+}
+
 const MERCHANT_RULES: ScoringRules<MerchantCandidate> = {
   legalForm: {weight: 6, appliesTo: ({name}) => hasKeyword(name, 'legalForm')},
   businessType: {weight: 1.5, appliesTo: ({text}) => hasKeyword(text, 'businessType', 'legalForm')},
@@ -39,6 +48,7 @@ const MERCHANT_RULES: ScoringRules<MerchantCandidate> = {
     weight: 1,
     appliesTo: ({linesBelow}) => includesDetails(linesBelow.slice(0, 2)),
   },
+  customerName: {weight: -4, appliesTo: isBelowLetterhead},
   // Logos and handwritten notes are read as a few letters or in lower case.
   fragment: {weight: -1.5, appliesTo: isFragment},
   lowerCase: {weight: -2, appliesTo: ({name}) => name === name.toLowerCase()},
@@ -50,6 +60,8 @@ function isWrappedName(upper: HeaderLine, lower: HeaderLine): boolean {
     return false;
   }
   return (
+    findKeywords(lower.name, 'legalForm')[0]?.start === 0 ||
+    UNOPENED_PARENTHESIS.test(lower.text) ||
     isGeneric(upper.name) ||
     isGeneric(lower.name) ||
     upper.text.endsWith('&') ||
@@ -70,21 +82,26 @@ function isContinuation(upper: HeaderLine, lower: HeaderLine): boolean {
   );
 }
 
-function joinNames(upper: HeaderLine, lower: HeaderLine): string {
-  const hasAmpersand = upper.text.endsWith('&') || lower.text.startsWith('&');
-  return [upper.name, lower.name].join(hasAmpersand ? ' & ' : ' ');
+function joinLines(upper: HeaderLine, lower: HeaderLine): HeaderLine {
+  const separator = upper.text.endsWith('&') || lower.text.startsWith('&') ? ' & ' : ' ';
+  return {
+    type: 'name',
+    name: upper.name + separator + lower.name,
+    text: `${upper.text} ${lower.text}`,
+  };
 }
 
-function getFullName(candidate: MerchantCandidate): string {
-  const previousLine = candidate.linesAbove.at(-1);
-  const [nextLine] = candidate.linesBelow;
-  if (previousLine && isWrappedName(previousLine, candidate)) {
-    return joinNames(previousLine, candidate);
+/** Extends `line` upwards and then downwards while the name is wrapped. */
+function getFullName(line: HeaderLine, linesAbove: HeaderLine[], linesBelow: HeaderLine[]): string {
+  const previousLine = linesAbove.at(-1);
+  const [nextLine, ...laterLines] = linesBelow;
+  if (previousLine && isWrappedName(previousLine, line)) {
+    return getFullName(joinLines(previousLine, line), linesAbove.slice(0, -1), linesBelow);
   }
-  if (nextLine && (isWrappedName(candidate, nextLine) || isContinuation(candidate, nextLine))) {
-    return joinNames(candidate, nextLine);
+  if (nextLine && isWrappedName(line, nextLine)) {
+    return getFullName(joinLines(line, nextLine), [], laterLines);
   }
-  return candidate.name;
+  return (nextLine && isContinuation(line, nextLine) ? joinLines(line, nextLine) : line).name;
 }
 
 /** Returns the name in the receipt's header, in its printed case. */
@@ -99,6 +116,9 @@ export function findMerchant(lines: string[]): ParsedField<string> {
     .filter(({type}) => type === 'name');
   const [best] = rankCandidates(candidates, MERCHANT_RULES);
   return best
-    ? {value: getFullName(best), confidence: convertToConfidence(best.score, SUFFICIENT_SCORE)}
+    ? {
+        value: getFullName(best, best.linesAbove, best.linesBelow),
+        confidence: convertToConfidence(best.score, SUFFICIENT_SCORE),
+      }
     : MISSING_FIELD;
 }

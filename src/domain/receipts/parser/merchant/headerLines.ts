@@ -15,6 +15,7 @@ const STREET_NUMBER = /^\d{3,5} ?[a-z]|str\.? ?\d/;
 const PHONE_NUMBER = /\(?\d{2,4}[) .-]{1,3}\d{3,4}[ .-]?\d{4}/;
 const REGISTRATION_NUMBER =
   /[(<]? ?(?:(?<![^(<])[a-z]{2,3})?\d{5,}(?: ?- ?[a-z]{1,3}| ?[a-z])(?![a-z])/i;
+const LEADING_SERIAL_NUMBER = /^#\d+ /;
 const WEB_ADDRESS = /www|http|@\w+\.|\.com/;
 const ZEROS_IN_WORD = /(?<=[a-z])0+(?![\d-])|(?<![\d#])0+(?=[a-z]{2})/gi;
 const EDGE_PUNCTUATION = /^[^a-z\dÀ-ž]+|[^a-z\dÀ-ž).]+$/gi;
@@ -62,7 +63,9 @@ function findNameEnd(text: string): number {
 }
 
 function extractName(line: string): string {
-  const text = line.slice(findKeywords(line, 'greeting')[0]?.end ?? 0);
+  const text = line
+    .slice(findKeywords(line, 'greeting')[0]?.end ?? 0)
+    .replace(LEADING_SERIAL_NUMBER, '');
   const name = text.slice(0, findNameEnd(text)).replace(EDGE_PUNCTUATION, '').replace(/\s+/g, ' ');
   return name.replace(ZEROS_IN_WORD, (zeros, index: number) =>
     (/[a-z]/.test(name.charAt(index - 1)) ? 'o' : 'O').repeat(zeros.length),
