@@ -27,8 +27,8 @@ export function toExpensePrefill(review: ReceiptReview): ExpensePrefill {
     merchant: review.merchant.value,
     localDate: review.date.value,
     categoryId: review.category?.id,
+    // The form derives the same billDueDate, and follows a correction of the scanned date.
     billId: review.bill?.id,
-    billDueDate: review.bill?.dueDate,
     receipt: review.receipt,
     source: 'receipt',
   };

@@ -9,13 +9,14 @@ import type {ExpenseFormValues} from './expenseFormValues';
 
 type FieldName = keyof ExpenseFormValues;
 
-/** Returns `values` with each field that `scan` has replaced. */
+/** Returns `values`, overwritten by the fields that `scan` found. */
 function mergeScan(
   values: ExpenseFormValues,
   scan: ExpensePrefill,
   {formatAmountInput}: Formatter,
 ): ExpenseFormValues {
   const localDate = scan.localDate ?? values.localDate;
+  const billId = scan.billId ?? values.billId;
   return {
     ...values,
     amountText: scan.amount ? formatAmountInput(scan.amount) : values.amountText,
@@ -24,8 +25,8 @@ function mergeScan(
     localDate,
     localTime: localDate === values.localDate ? values.localTime : null,
     categoryId: scan.categoryId ?? values.categoryId,
-    billId: scan.billId ?? values.billId,
-    billDueDate: scan.billDueDate ?? values.billDueDate,
+    billId,
+    billDueDate: billId === values.billId ? values.billDueDate : null,
     source: scan.source ?? values.source,
   };
 }

@@ -50,7 +50,7 @@ async function readReceipt(
   if (parsed.total === null && parsed.date === null) {
     throw new AppError('receiptUnreadable', `No total or date in ${lines.length} recognized lines`);
   }
-  return {...parsed, lines, expenseDate: parsed.date ?? today};
+  return {lines, parsed, today};
 }
 
 /** Reads the photo of `request.receipt` and proposes an expense. It writes nothing. */
@@ -59,20 +59,11 @@ export async function scanReceipt(
   request: ScanRequest,
 ): Promise<ReceiptReview> {
   const {repository} = services;
-  const {
-    lines,
-    merchant: printedMerchant,
-    total,
-    date,
-    expenseDate,
-    confidence,
-  } = await readReceipt(services, request);
-  const {merchant, recentCategoryIds, recentBillIds} = await loadMerchantHistory(
-    repository,
-    printedMerchant,
-  );
+  const {lines, parsed, today} = await readReceipt(services, request);
+  const {total, date, confidence} = parsed;
+  const {merchant, ...history} = await loadMerchantHistory(repository, parsed.merchant);
   const printedCurrency = total ? findPrintedCurrency(lines, total) : null;
-  const evidence = {printedMerchant, printedCurrency, lines, recentCategoryIds, recentBillIds};
+  const evidence = {...history, lines, printedMerchant: parsed.merchant, printedCurrency};
   const bill = total ? matchBill({...evidence, total}, await repository.bills.listAll()) : null;
   const currency = printedCurrency ?? bill?.currency ?? request.defaultCurrency;
 
@@ -80,7 +71,7 @@ export async function scanReceipt(
     receipt: {
       ...request.receipt,
       rawText: lines.join('\n'),
-      parsedMerchant: printedMerchant,
+      parsedMerchant: parsed.merchant,
       parsedAmount: total,
       parsedDate: date,
       confidence: Math.min(confidence.merchant, confidence.total, confidence.date),
@@ -93,6 +84,6 @@ export async function scanReceipt(
       {...evidence, billCategoryId: bill?.categoryId ?? null},
       await repository.categories.listAll(),
     ),
-    bill: bill && {id: bill.id, name: bill.name, dueDate: findSettledDueDate(bill, expenseDate)},
+    bill: bill && {id: bill.id, name: bill.name, dueDate: findSettledDueDate(bill, date ?? today)},
   };
 }
