@@ -31,8 +31,8 @@ export function PhotoCard({fileName, children}: PropsWithChildren<{fileName: str
 const styles = StyleSheet.create({
   card: {
     width: '100%',
-    aspectRatio: 1.3,
-    padding: SPACING.summaryPadding,
+    aspectRatio: 1.45,
+    padding: SPACING.cardPadding,
     borderRadius: RADII.summaryCard,
     overflow: 'hidden',
   },
