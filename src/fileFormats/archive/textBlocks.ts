@@ -1,5 +1,4 @@
 import {fromBase64} from '@exodus/bytes/base64.js';
-import {TextDecoder} from '@exodus/bytes/encoding-lite.js';
 
 import {createDamagedError} from './archiveErrors';
 import {isAscii} from './archiveFormat';
