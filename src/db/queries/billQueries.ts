@@ -9,7 +9,7 @@ import {createEntityQueries, selectRows} from './entityQueries';
 
 const PAYMENT_COLUMNS = `expenses.id, billId, billDueDate, localDate, amount, expenses.currency,
   payWithId, usdRate, originalHomeCurrency, originalHomeUsdRate`;
-/** The order of the index `billPayments`. Its last two columns only break ties. */
+/** The last two columns break ties, so that every query agrees on the latest payment. */
 const OLDEST_FIRST = 'ORDER BY billDueDate, occurredAt, expenses.currency, amount';
 const LATEST_FIRST =
   'ORDER BY billDueDate DESC, occurredAt DESC, expenses.currency DESC, amount DESC';

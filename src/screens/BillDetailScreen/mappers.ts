@@ -1,5 +1,8 @@
+import type {BillOverview} from '@domain/bills/billOverview';
+import {calculateBillTrend} from '@domain/bills/trend';
 import type {Cadence, CalendarDate} from '@domain/types';
 import type {Formatter} from '@i18n/FormatterProvider';
+import Decimal from 'decimal.js';
 import type {TFunction} from 'i18next';
 
 /** Names the occurrence due on `dueDate`: `short` goes below a bar, and `long` in a sentence. */
@@ -24,4 +27,11 @@ export function describeDelay(dayCount: number, t: TFunction): string {
   return dayCount < 0
     ? t('bills.payments.early', {count: -dayCount})
     : t('bills.payments.after', {count: dayCount});
+}
+
+/** Returns true when only the latest payment stands out, so a change per period would mislead. */
+export function isFlatUntilLatest({recentPayments, anomaly, priceChange}: BillOverview): boolean {
+  const priorAmounts = recentPayments.slice(0, -1).map(payment => new Decimal(payment.amount));
+  const hasLatestChanged = anomaly !== null || priceChange !== null;
+  return hasLatestChanged && calculateBillTrend(priorAmounts)?.direction === 'flat';
 }

@@ -10,14 +10,14 @@ import Decimal from 'decimal.js';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 
-import {formatOccurrence} from '../mappers';
+import {formatOccurrence, isFlatUntilLatest} from '../mappers';
 
 /** The chart of the recent payments. Renders nothing until there are two to compare. */
 export function TrendCard({overview}: {overview: BillOverview}) {
   const {t} = useTranslation();
   const formatter = useFormatter();
   const navigation = useNavigation();
-  const {bill, recentPayments, trend, priceChange} = overview;
+  const {bill, recentPayments, trend} = overview;
   const [firstPayment, secondPayment] = recentPayments;
   if (!firstPayment || !secondPayment) {
     return null;
@@ -35,9 +35,8 @@ export function TrendCard({overview}: {overview: BillOverview}) {
       onPress: () => navigation.navigate('ExpenseForm', {expenseId: id}),
     };
   });
-  const isFlatUntilLatest = trend?.direction === 'flat' && priceChange !== null;
   const sentence = trend
-    ? t(`bills.chart.${isFlatUntilLatest ? 'flatUntilLatest' : trend.direction}`, {
+    ? t(`bills.chart.${isFlatUntilLatest(overview) ? 'flatUntilLatest' : trend.direction}`, {
         amount: formatter.formatAmount(Decimal.abs(trend.slope).toFixed(), bill.currency),
         period: t(`bills.periods.${bill.cadence}`),
         start: formatOccurrence(firstPayment.dueDate, bill.cadence, formatter).long,
