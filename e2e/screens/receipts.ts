@@ -28,7 +28,7 @@ const BILL_ROWS = [
   ['Standing charge', '12.00'],
   ['TOTAL', '91.20'],
 ];
-const UNDATED_ROWS = [['THE OLD HARBOUR BAKERY AND GROCERY'], [], ['TOTAL', '1,284,560.00']];
+const UNDATED_ROWS = [['OLD HARBOUR BAKERY'], [], ['Catering', '999,284,560.00']];
 
 function defineCannedParameters(rows: string[][], scenario = SAMPLE_SCENARIO) {
   const lines = rows.map(row => row.join(' ')).join('|');

@@ -1,11 +1,20 @@
 import {createReceiptDraft} from '@domain/receipts/receiptDraft';
 
 import {generateTestId} from './builders';
+import {createTestServices} from './createTestServices';
 
 export const MARKET_LINES = ['GREEN MARKET', '14 Orchard Lane', '2027-01-20', 'TOTAL 24.50'];
 
 export function setRecognizedLines({textRecognizer}, lines) {
   textRecognizer.recognize.mockResolvedValue({lines, confidence: 0.98});
+}
+
+/** Returns services that recognize MARKET_LINES, with photo URIs that a rendered test can show. */
+export async function createScanServices() {
+  const services = await createTestServices();
+  services.fileStorage.getPhotoUri = fileName => `file:///photos/${fileName}`;
+  setRecognizedLines(services, MARKET_LINES);
+  return services;
 }
 
 /** Stores a photo that no expense has yet, and returns its receipt. */
