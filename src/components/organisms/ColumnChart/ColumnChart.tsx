@@ -14,7 +14,7 @@ const BAR_WIDTH_FRACTION = 0.72;
 const BAR_RADIUS = 10;
 const VALUE_TEXT_HEIGHT = 22;
 
-interface ChartColumn {
+export interface ChartColumn {
   key: string;
   /** Sets the height of the bar only. Not negative. */
   value: number;
