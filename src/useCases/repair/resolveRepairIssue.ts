@@ -7,7 +7,7 @@ import type {Services} from '@services/Services';
 import {runWrite, type WriteContext} from '../writeContext';
 
 /** The other kinds need the user: a rate to type, or a destination for the backup. */
-export type AutoFixableFinding = Extract<RepairFinding, {kind: 'duplicateSource' | 'orphanLink'}>;
+type AutoFixableFinding = Extract<RepairFinding, {kind: 'duplicateSource' | 'orphanLink'}>;
 
 interface StatusChange {
   finding: RepairFinding;

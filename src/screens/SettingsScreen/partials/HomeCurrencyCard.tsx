@@ -26,7 +26,7 @@ export function HomeCurrencyCard({onChange}: {onChange(): void}) {
         {getCurrencyName(homeCurrency)}
       </AppText>
       <AppText variant="caption" color="onBrandMuted">
-        {t('onboarding.currency.message')}
+        {t('settings.homeCurrency.description')}
       </AppText>
     </SummaryCard>
   );

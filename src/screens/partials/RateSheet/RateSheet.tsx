@@ -53,6 +53,7 @@ function RateForm({currencyRate, onClose}: Omit<RateSheetProps, 'isVisible'>) {
         variant="title"
         inputMode="decimal"
         maxLength={MAX_INPUT_LENGTH}
+        placeholder="0"
         selectTextOnFocus
         value={form.input}
         onChangeText={form.setInput}
