@@ -45,6 +45,11 @@ async function lockApp(app: AppDriver) {
   await app.expectText(app.t('settings.appLock.lockedTitle'));
 }
 
+async function requestEuro({pressControl, t}: AppDriver) {
+  await pressControl(t('currencies.EUR'));
+  await pressControl(t('settings.homeCurrency.submit', {currency: 'EUR'}));
+}
+
 const settings = defineStateGroup('settings-main', openSettings);
 const currency = defineSettingsGroup('currency', t => t('settings.homeCurrency.changeLabel'));
 const categories = defineSettingsGroup('categories', t => t('labels.categoryEditor.title'));
@@ -74,9 +79,15 @@ export const SCREEN_STATES: ScreenState[] = [
   settings.defineState('locked', EMPTY_SCENARIO, lockApp),
 
   currency.defineState('list', EMPTY_SCENARIO),
-  currency.defineState('dialog', EMPTY_SCENARIO, async ({pressControl, t}) => {
-    await pressControl(t('currencies.EUR'));
-    await pressControl(t('settings.homeCurrency.submit', {currency: 'EUR'}));
+  currency.defineState('dialog', EMPTY_SCENARIO, requestEuro),
+  currency.defineState('progress', EMPTY_SCENARIO, async app => {
+    await requestEuro(app);
+    await app.setUrlParameter('reads', 'slow');
+    await app.pressControl(app.t('settings.homeCurrency.dialog.confirm'));
+  }),
+  currency.defineState('rejected', {...SAMPLE_SCENARIO, writes: 'error'}, async app => {
+    await requestEuro(app);
+    await app.pressControl(app.t('settings.homeCurrency.dialog.confirm'));
   }),
 
   ...categories.defineLoadStates(),
