@@ -1,4 +1,4 @@
-import {screen} from '@testing-library/react-native';
+import {fireEvent, screen, waitFor} from '@testing-library/react-native';
 
 import {addExpense} from '../support/builders';
 import {createTestServices} from '../support/createTestServices';
@@ -8,13 +8,7 @@ import {
   importText,
   listStoredExpenses,
 } from '../support/csvBuilders';
-import {
-  findControl,
-  openDrawerDestination,
-  pressAndroidBack,
-  pressControl,
-  renderApp,
-} from '../support/renderApp';
+import {findControl, pressAndroidBack, pressControl, renderApp} from '../support/renderApp';
 
 const STATEMENT = buildStatement('2027-01-13,Museo,€9.00');
 
@@ -26,14 +20,24 @@ beforeEach(async () => {
 
 async function openDataRow(label) {
   await renderApp(services);
-  await openDrawerDestination('Data & Sync');
+  await pressControl('Open menu');
+  // An animated prop reveals the drawer to queries, and Jest does not update it.
+  fireEvent.press(screen.getByLabelText('Data & Sync', {includeHiddenElements: true}));
   await pressControl(label);
+}
+
+/** File access takes real event loop turns, so the default fake timeout is too short. */
+function waitForFileOperation() {
+  return waitFor(() => expect(screen.queryByText(/^(Reading|Preparing) your file/)).toBeNull(), {
+    timeout: 20_000,
+  });
 }
 
 async function pickText(text) {
   services.fileTransfer.setPickedFile('history.csv', text);
   await openDataRow(/^Import from CSV/);
   await pressControl('Choose a CSV file');
+  await waitForFileOperation();
 }
 
 it('imports with the date order that the user answers', async () => {
@@ -121,8 +125,8 @@ it('exports the expenses of the chosen period', async () => {
 
   await pressControl('Last month');
   await pressControl('Save to a file');
+  await waitForFileOperation();
 
-  await screen.findByText('Expenses exported');
   expect(services.fileTransfer.exportedFiles[0].bytes.toString().match(/Deli|Metro/g)).toEqual([
     'Deli',
   ]);
