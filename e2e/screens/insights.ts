@@ -21,6 +21,14 @@ function scrollToHeading(key: ParseKeys) {
     page.getByRole('heading', {name: t(key)}).evaluate(heading => heading.scrollIntoView());
 }
 
+function selectMonthOfPreviousYear(monthName: RegExp) {
+  return async ({pressControl, t}: AppDriver) => {
+    await pressControl(/2027$/);
+    await pressControl(t('common.month.previousYear'));
+    await pressControl(monthName);
+  };
+}
+
 const insights = defineStateGroup('insights', openInsights);
 const connections = defineStateGroup('connections', ({openDrawerDestination, t}) =>
   openDrawerDestination(t('navigation.drawer.Connections')),
@@ -61,11 +69,8 @@ export const SCREEN_STATES: ScreenState[] = [
   ),
   insights.defineState('weekdays', SAMPLE_SCENARIO, scrollToHeading('insights.weekdays.title')),
   insights.defineState('months', SAMPLE_SCENARIO, scrollToHeading('insights.months.title')),
-  insights.defineState('past-month', SAMPLE_SCENARIO, async ({pressControl, t}) => {
-    await pressControl(/2027$/);
-    await pressControl(t('common.month.previousYear'));
-    await pressControl(/^nov.*2026$/i);
-  }),
+  insights.defineState('past-month', SAMPLE_SCENARIO, selectMonthOfPreviousYear(/^nov.*2026$/i)),
+  insights.defineState('empty-month', SAMPLE_SCENARIO, selectMonthOfPreviousYear(/^feb.*2026$/i)),
   insights.defineState(
     'expense-list',
     SAMPLE_SCENARIO,

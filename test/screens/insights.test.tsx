@@ -3,7 +3,7 @@ import {screen} from '@testing-library/react-native';
 import {addExpense} from '../support/builders';
 import {createTestServices} from '../support/createTestServices';
 import {addDays, HAPPY_DAY, STRESSED_DAY} from '../support/insightBuilders';
-import {findControl, openDrawerDestination, pressControl, renderApp} from '../support/renderApp';
+import {findControl, pressControl, renderApp} from '../support/renderApp';
 
 const STATEMENT = 'On stressed days you spent on average $2,480 vs $790 on happy days.';
 
@@ -32,10 +32,15 @@ it('opens the expenses behind the combined slice of the smallest categories', as
 });
 
 describe('Connections', () => {
+  async function openConnections() {
+    await pressControl('Insights');
+    await pressControl(/See your connections$/);
+  }
+
   it('labels a comparison of six days as an early look', async () => {
     await renderMoodDays(6);
 
-    await openDrawerDestination('Connections');
+    await openConnections();
 
     expect(await screen.findByText(STATEMENT)).toBeOnTheScreen();
     expect(screen.getByText('Early look')).toBeOnTheScreen();
@@ -44,7 +49,7 @@ describe('Connections', () => {
   it('says how many more days a mood needs', async () => {
     await renderMoodDays(5);
 
-    await openDrawerDestination('Connections');
+    await openConnections();
 
     expect(await screen.findByText('Happy appears after 1 more day.')).toBeOnTheScreen();
   });

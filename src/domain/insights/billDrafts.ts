@@ -1,7 +1,6 @@
 import {type BillAnomaly, detectAnomaly} from '@domain/bills/anomaly';
 import type {BillOverview, BillPayment} from '@domain/bills/billOverview';
 import {calculateMonthlyEquivalent, calculateYearlyEquivalent} from '@domain/bills/equivalents';
-import {detectPriceChange} from '@domain/bills/priceChange';
 import {calculateBillTrend} from '@domain/bills/trend';
 import type {Bill} from '@domain/types';
 import Decimal from 'decimal.js';
@@ -10,7 +9,8 @@ import {describeTrend} from './billFindings';
 import type {InsightEvidence} from './evidence';
 import type {InsightDraft} from './insight';
 
-const MIN_ANOMALY_PRIOR_COUNT = 3;
+/** A step in price is reported only after this many payments. */
+const MIN_PRIOR_PAYMENT_COUNT = 3;
 
 /** `key` distinguishes the cards of one kind for one bill: each key appears once. */
 interface KeyedEvidence {
@@ -37,7 +37,7 @@ function findPriceLevelStart(payments: readonly BillPayment[], anomaly: BillAnom
 
 function buildAnomalyEvidence({bill, anomaly, recentPayments}: BillOverview): KeyedEvidence | null {
   const levelStart = anomaly && findPriceLevelStart(recentPayments, anomaly);
-  if (!levelStart || anomaly.priorPaymentCount < MIN_ANOMALY_PRIOR_COUNT) {
+  if (!levelStart || anomaly.priorPaymentCount < MIN_PRIOR_PAYMENT_COUNT) {
     return null;
   }
   const {amount, medianAmount} = anomaly;
@@ -59,7 +59,7 @@ function buildPriceChangeEvidence({bill, priceChange}: BillOverview): KeyedEvide
   };
 }
 
-/** Returns true when the slope comes from one step in price, which has a card of its own. */
+/** Returns true when the slope comes from one step in price, and so is not a gradual trend. */
 function isSingleStep(
   {recentPayments, trend}: BillOverview,
   isLatestPaymentReported: boolean,
@@ -68,10 +68,10 @@ function isSingleStep(
   if (isLatestPaymentReported) {
     return calculateBillTrend(amounts.slice(0, -1))?.direction !== trend?.direction;
   }
-  const hasEarlierPriceChange = amounts.some((_, index) =>
-    detectPriceChange(amounts.slice(0, index)),
+  const changedAmounts = amounts.filter(
+    (amount, index) => !amount.equals(amounts[index - 1] ?? amount),
   );
-  return hasEarlierPriceChange && new Set(amounts.map(String)).size === 2;
+  return changedAmounts.length === 1 && amounts.length > MIN_PRIOR_PAYMENT_COUNT;
 }
 
 function buildTrendEvidence(

@@ -12,7 +12,7 @@ export interface MoodDay {
   total: DecimalString;
 }
 
-export interface MoodTestResult {
+interface MoodTestResult {
   mood: Mood;
   dayCount: number;
   /** Positive when the days of `mood` cost more than the other days. */

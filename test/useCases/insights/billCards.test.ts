@@ -45,7 +45,7 @@ describe('trend cards', () => {
   });
 
   it('has none when an earlier price change explains the slope', async () => {
-    await addPaidBill(services, ['15.49', '15.49', '15.49', '17.99', '17.99']);
+    await addPaidBill(services, [...Array(3).fill('15.49'), ...Array(4).fill('17.99')]);
 
     expect(await generateCards(services, 'billTrend')).toEqual([]);
   });

@@ -18,16 +18,17 @@ import {WeekdayCard} from './WeekdayCard';
 export const MonthSections = memo(function MonthSectionList({insights}: {insights: MonthInsights}) {
   const {t} = useTranslation();
   const {formatMonth} = useFormatter();
+  const hasExpenses = insights.dailyTotals.length > 0;
   return (
     <>
-      <MonthSummary insights={insights} />
-      <ConnectionsLink />
-      {insights.dailyTotals.length === 0 && (
+      {(hasExpenses || insights.estimate) && <MonthSummary insights={insights} />}
+      {!hasExpenses && (
         <NoSpendingState
           title={t('insights.emptyMonth.title', {month: formatMonth(insights.month, 'month')})}
           message={t('insights.emptyMonth.message')}
         />
       )}
+      <ConnectionsLink />
       {insights.total !== '0' && (
         <>
           <BreakdownCard insights={insights} />
