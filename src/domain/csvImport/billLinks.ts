@@ -18,7 +18,7 @@ export interface BillLink {
   payments: PlannedExpense[];
 }
 
-export interface StoredBill {
+interface StoredBill {
   bill: Bill;
   storedPayments: StoredExpense[];
 }
