@@ -35,8 +35,9 @@ function mergeEntries(
     ? [localEntry, incomingEntry, incoming]
     : [incomingEntry, localEntry, local];
   const text = mergeJournalTexts(olderEntry.text, newerEntry.text);
-  const isOlderTextReplaced =
-    newerSide.hasVersion(olderEntry) && localEntry.syncState !== 'pending';
+  // An entry that is pending only because it was imported is a known version.
+  const hasPendingEdit = localEntry.syncState === 'pending' && !local.hasVersion(localEntry);
+  const isOlderTextReplaced = newerSide.hasVersion(olderEntry) && !hasPendingEdit;
   if (olderEntry.id === newerEntry.id && (text === newerEntry.text || isOlderTextReplaced)) {
     return newerEntry;
   }

@@ -1,14 +1,10 @@
 import type {ArchivedRows, ArchivedTableName} from '@domain/backup/archivedTables';
-import {BYTES_PER_MEGABYTE} from '@domain/fileSize';
 import type {Settings} from '@domain/settings';
 import type {Timestamp} from '@domain/types';
 import {utf8fromStringLoose} from '@exodus/bytes/utf8.js';
 
 export const ARCHIVE_FORMAT = 'spentiment-backup';
 export const ARCHIVE_FORMAT_VERSION = 1;
-
-/** Bounds the text that an import holds in memory. A photo needs about a fiftieth of it. */
-export const MAX_RECORD_LENGTH = 16 * BYTES_PER_MEGABYTE;
 
 export interface ArchiveHeader {
   createdAt: Timestamp;

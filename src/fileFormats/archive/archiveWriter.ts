@@ -1,6 +1,7 @@
 import {MAX_ARCHIVE_BYTE_COUNT} from '@domain/backup/limits';
 import {assertFileSize, BYTES_PER_MEGABYTE} from '@domain/fileSize';
 
+import {assertRecordLength} from './archiveErrors';
 import {
   ARCHIVE_FORMAT,
   ARCHIVE_FORMAT_VERSION,
@@ -41,8 +42,8 @@ export interface ArchiveWriter {
 }
 
 /**
- * Starts a JSON array with one record on each line. A write rejects with AppError `fileTooLarge`
- * when the archive would be too large to import.
+ * Starts a JSON array with one record on each line. A write rejects with an AppError when the
+ * archive or one record would be too large to import.
  */
 export async function startArchive(
   header: ArchiveHeader,
@@ -69,6 +70,7 @@ export async function startArchive(
       const lines =
         record.type === 'rows' ? encodeRows(record.table, record.rows) : [encodeAsciiJson(record)];
       for (const line of lines) {
+        assertRecordLength(line.length);
         await appendText(`${line},\n`);
       }
     },

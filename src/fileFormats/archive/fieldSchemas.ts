@@ -39,7 +39,7 @@ export const editTimestampSchema = timestampSchema.refine(timestamp => timestamp
 export const entitySchema = z.object({
   id: idSchema,
   updatedAt: editTimestampSchema,
-  // A row that is read from an archive is in a backup, whatever its state was at export time.
+  // The state at export time does not carry over. The merge decides which rows are pending.
   syncState: z.enum(SYNC_STATES).overwrite((): SyncState => 'clean'),
 });
 

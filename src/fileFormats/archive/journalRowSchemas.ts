@@ -81,8 +81,9 @@ export const receiptSchema = entitySchema
     id: receiptIdSchema,
     rawText: z.string(),
     parsedMerchant: z.string().nullable(),
-    parsedAmount: decimalSchema.nullable(),
-    parsedDate: dateSchema.nullable(),
-    confidence: z.number().min(0).max(1),
+    // The expense holds the confirmed values, so a misread one is no reason to reject a backup.
+    parsedAmount: decimalSchema.nullable().catch(null),
+    parsedDate: dateSchema.nullable().catch(null),
+    confidence: z.number().min(0).max(1).catch(0),
   })
   .transform(receipt => ({...createReceiptDraft(receipt.id), ...receipt}));

@@ -1,8 +1,4 @@
-import {AppError} from '@domain/AppError';
-import {BYTES_PER_MEGABYTE} from '@domain/fileSize';
-
-import {createDamagedError, createTruncatedError} from './archiveErrors';
-import {MAX_RECORD_LENGTH} from './archiveFormat';
+import {assertRecordLength, createDamagedError, createTruncatedError} from './archiveErrors';
 import type {ReadTextBlock} from './textBlocks';
 
 /** Returns the index after the object that starts `text`, or -1 when `text` ends inside it. */
@@ -41,13 +37,7 @@ export function createJsonArrayReader(readTextBlock: ReadTextBlock) {
 
   /** Returns false at the end of the file. */
   async function extendBuffer(): Promise<boolean> {
-    if (buffer.length > MAX_RECORD_LENGTH) {
-      throw new AppError(
-        'archiveRecordTooLarge',
-        `The archive is oversized: record ${objectCount} must have at most ${MAX_RECORD_LENGTH} characters`,
-        {maxMegabytes: MAX_RECORD_LENGTH / BYTES_PER_MEGABYTE},
-      );
-    }
+    assertRecordLength(buffer.length);
     const text = await readTextBlock();
     buffer += text ?? '';
     return text !== null;

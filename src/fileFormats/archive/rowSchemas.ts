@@ -56,7 +56,8 @@ export const ROW_SCHEMAS: {[Name in ArchivedTableName]: z.ZodType<ArchivedRows[N
       `the category ${OTHER_CATEGORY_ID} cannot be deleted`,
     ),
   journalVersions: z.object({id: idSchema, updatedAt: editTimestampSchema}),
-  expenses: expenseSchema,
+  // Most of an archive is expenses. Their schema is compiled on first use, not at launch.
+  expenses: z.lazy(() => z.compile(expenseSchema)),
   bills: billSchema,
   journalEntries: journalEntrySchema,
   moodEntries: moodEntrySchema,

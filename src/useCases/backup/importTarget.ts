@@ -38,7 +38,13 @@ export async function adoptJournalIdentity(
  */
 export async function restoreSettings(services: Services, settings: Settings): Promise<boolean> {
   try {
-    await services.settingsStorage.updateSettings({...settings, onboardingDone: true});
+    const localSettings = await services.settingsStorage.loadSettings();
+    await services.settingsStorage.updateSettings({
+      ...settings,
+      // A restore never turns off a lock that the user has just set up for it.
+      isAppLockEnabled: settings.isAppLockEnabled || localSettings.isAppLockEnabled,
+      onboardingDone: true,
+    });
     return true;
   } catch {
     // The conversion also runs at every launch, so a second rejection must not fail the restore.

@@ -19,7 +19,6 @@ import {
 import {createPhotoImporter, type PhotoDirectory} from './photoImporter';
 
 interface ArchiveMergeOptions extends MergeOptions {
-  target: ImportSummary['target'];
   photoDirectory: PhotoDirectory;
 }
 
@@ -40,10 +39,7 @@ async function mergeRecord(context: MergeContext, record: TableRecord): Promise<
   }
 }
 
-async function repairReferences(
-  {queries, countsByTable}: MergeContext,
-  target: ImportSummary['target'],
-): Promise<void> {
+async function repairReferences({queries, countsByTable, target}: MergeContext): Promise<void> {
   await queries.backup.replaceMissingCategories();
   // A plain restore reproduces every link, even one that Cleanup & Repair has yet to report.
   const isPlainRestore =
@@ -56,7 +52,7 @@ async function repairReferences(
 /** Merges the rows and photos of `archive` as it is read. Requires a transaction. */
 export async function mergeArchive(
   archive: ArchiveReader,
-  {target, photoDirectory, ...options}: ArchiveMergeOptions,
+  {photoDirectory, ...options}: ArchiveMergeOptions,
 ): Promise<ImportSummary> {
   const context = await createMergeContext(options);
   const importPhoto = await createPhotoImporter(context, photoDirectory);
@@ -69,10 +65,10 @@ export async function mergeArchive(
       await applyIncomingDeletions(context, tableName);
     }
   }
-  await repairReferences(context, target);
+  await repairReferences(context);
   return {
     createdAt: archive.header.createdAt,
-    target,
+    target: context.target,
     archiveRowCounts,
     countsByTable: context.countsByTable,
     combinedEntryCount,

@@ -3,7 +3,7 @@ import {createJournalSnapshot} from '@domain/backup/journalSnapshot';
 import {planJournalMerge} from '@domain/backup/planJournalMerge';
 import type {JournalEntry, Timestamp} from '@domain/types';
 
-import type {MergeContext} from './mergeContext';
+import {type MergeContext, saveMergedRows} from './mergeContext';
 
 /** Counts by date, as the user sees it: an entry that only changes its id is not a removal. */
 function countChanges(
@@ -63,7 +63,7 @@ export async function mergeJournalEntries(context: MergeContext): Promise<number
     'journalEntries',
     collectTombstones(context, localEntries, entries),
   );
-  await queries.journalEntries.saveAll(changedEntries);
+  await saveMergedRows(context, 'journalEntries', changedEntries);
   await queries.backup.saveJournalVersions(incomingJournalVersions);
   context.countsByTable.journalEntries = {
     ...countChanges(localEntries, entries, changedEntries),

@@ -3,7 +3,7 @@ import {isDeletedAfterEdit, mergeExpenseVersions, selectNewerRow} from '@domain/
 import {createLaterTimestamp} from '@domain/entity';
 import type {Entity, Expense, Receipt} from '@domain/types';
 
-import type {MergeContext} from './mergeContext';
+import {type MergeContext, saveMergedRows} from './mergeContext';
 
 const listIds = (rows: readonly Entity[]) => rows.map(row => row.id);
 
@@ -56,7 +56,7 @@ export async function mergeTableRows<Name extends EntityTableName>(
   }
 
   const restoredRows = await selectRestoredRows(context, tableName, deletedRows);
-  await table.saveAll([...addedRows, ...restoredRows, ...updatedRows]);
+  await saveMergedRows(context, tableName, [...addedRows, ...restoredRows, ...updatedRows]);
   context.countsByTable[tableName].added += addedRows.length + restoredRows.length;
   context.countsByTable[tableName].updated += updatedRows.length;
 }
