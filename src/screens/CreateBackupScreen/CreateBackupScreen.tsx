@@ -40,12 +40,12 @@ export function CreateBackupScreen() {
           <ExportButtons shareLabel={t('backup.create.share')} onExport={start} />
         </>
       }>
-      <QueryView query={query} skeleton={{cardHeights: [124, 320]}}>
+      <QueryView query={query} skeleton={{cardHeights: [124]}}>
         {overview => (
           <>
             <LastBackupCard status={overview} />
-            <BackupContents rowCounts={overview.rowCounts} />
             <Callout tone="neutral" icon={faLockOpen} message={t('backup.create.notEncrypted')} />
+            <BackupContents rowCounts={overview.rowCounts} />
           </>
         )}
       </QueryView>

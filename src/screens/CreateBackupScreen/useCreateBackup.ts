@@ -4,6 +4,8 @@ import type {ExportMethod} from '@services/FileTransfer';
 import {useExportBackupMutation} from '@store/endpoints/backupEndpoints';
 import {useTranslation} from 'react-i18next';
 
+const EXPLAINED_ERROR_CODES = ['fileTooLarge', 'archiveRecordTooLarge'] as const;
+
 export function useCreateBackup() {
   const {t} = useTranslation();
   const showToast = useToast();
@@ -15,6 +17,6 @@ export function useCreateBackup() {
     }
   });
 
-  const errorKey = error?.code === 'fileTooLarge' ? 'tooLarge' : 'error';
+  const errorKey = EXPLAINED_ERROR_CODES.find(code => code === error?.code) ?? 'error';
   return {...operation, errorMessage: error && t(`backup.create.${errorKey}`, error.details)};
 }

@@ -12,7 +12,7 @@ export function BackupContents({rowCounts}: {rowCounts: RowCounts}) {
   const {formatInteger} = useFormatter();
   return (
     <>
-      <SectionHeader title={t('backup.create.contents')} />
+      <SectionHeader title={t('backup.create.contents')} detail={t('backup.create.plusSettings')} />
       <RowGroup>
         {RECORD_GROUPS.map(group => (
           <BackupGroupRow
