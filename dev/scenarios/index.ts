@@ -1,6 +1,7 @@
 import type {Services} from '@services/Services';
 
 import {seedExtremeJournal} from './extremeJournal';
+import {seedLargeJournal} from './largeJournal';
 import {seedExtremeBills, seedSampleBills} from './sampleBills';
 import {seedExtremeHousehold, seedSampleHousehold} from './sampleHousehold';
 import {seedSampleJournal} from './sampleJournal';
@@ -18,6 +19,7 @@ const SAMPLE_SEEDERS = [
 const SEEDERS_BY_SCENARIO: Record<string, Seeder[]> = {
   empty: [],
   sample: SAMPLE_SEEDERS,
+  large: [services => seedLargeJournal(services, {expenseCount: 100_000, yearCount: 10})],
   extreme: [...SAMPLE_SEEDERS, seedExtremeJournal, seedExtremeBills, seedExtremeHousehold],
 };
 

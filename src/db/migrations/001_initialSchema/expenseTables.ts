@@ -37,11 +37,11 @@ export const EXPENSE_STATEMENTS = [
     (localDate, categoryId, homeThousandths, billDueDate, kindId, localTime, moodEntryId)`,
   `CREATE INDEX expensesByMerchant ON expenses (normalizedMerchant, occurredAt, merchant)
     WHERE normalizedMerchant IS NOT NULL`,
-  'CREATE INDEX expensesByBill ON expenses (billId, billDueDate) WHERE billId IS NOT NULL',
+  `CREATE INDEX expensesByBill ON expenses (billId, billDueDate, occurredAt, currency, amount)
+    WHERE billId IS NOT NULL`,
   'CREATE INDEX expensesByReceipt ON expenses (receiptId) WHERE receiptId IS NOT NULL',
   'CREATE INDEX expensesByHomeCurrency ON expenses (homeCurrency)',
   'CREATE INDEX expensesUnconverted ON expenses (currency) WHERE homeAmount IS NULL',
-  "CREATE INDEX expensesPending ON expenses (updatedAt) WHERE syncState <> 'clean'",
 
   ...buildEntityTableStatements(
     'receipts',
