@@ -1,7 +1,13 @@
 import {readStoredState} from '../support/backupBuilders';
-import {chooseArchive, findTextAfterTransfer, openSettings} from '../support/backupScreenActions';
+import {chooseArchive, findTextAfterTransfer} from '../support/backupScreenActions';
 import {createTestServices} from '../support/createTestServices';
-import {findControl, pressControl, renderApp, typeText} from '../support/renderApp';
+import {
+  findControl,
+  openDrawerDestination,
+  pressControl,
+  renderApp,
+  typeText,
+} from '../support/renderApp';
 import {seedEveryTable} from '../support/seedEveryTable';
 
 it('check 12: restores every field and photo after all data is deleted', async () => {
@@ -9,7 +15,7 @@ it('check 12: restores every field and photo after all data is deleted', async (
   await seedEveryTable(services);
   await renderApp(services);
 
-  await openSettings();
+  await openDrawerDestination('Settings');
   await pressControl(/^Back up everything/);
   await pressControl('Share backup');
   await findTextAfterTransfer('Backup complete');

@@ -1,16 +1,9 @@
-import {fireEvent, screen} from '@testing-library/react-native';
+import {screen} from '@testing-library/react-native';
 
-import {advanceTime, pressControl} from './renderApp';
-
-/** An animated prop reveals the drawer to accessibility queries, and it is not updated under Jest. */
-export async function openSettings() {
-  await pressControl('Open menu');
-  fireEvent.press(screen.getByLabelText('Settings', {includeHiddenElements: true}));
-  await advanceTime();
-}
+import {openDrawerDestination, pressControl} from './renderApp';
 
 export async function openRestoreScreen() {
-  await openSettings();
+  await openDrawerDestination('Data & Sync');
   await pressControl(/^Restore a backup/);
 }
 
