@@ -21,6 +21,10 @@ const CONNECTION_PRAGMAS = [
   // A commit that was acknowledged must survive a power loss.
   'PRAGMA synchronous = FULL',
   'PRAGMA foreign_keys = ON',
+  // On Android, SQLite may find no writable directory for sort files and statement journals.
+  'PRAGMA temp_store = MEMORY',
+  // 16 MB of pages, which holds the indexes that a large import writes to.
+  'PRAGMA cache_size = -16000',
   // Deleted journal text must not remain in free pages.
   'PRAGMA secure_delete = ON',
 ];

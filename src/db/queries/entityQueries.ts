@@ -73,7 +73,10 @@ export function createEntityQueries<Row extends Entity>(executor: SqlExecutor, t
      */
     async updateMatching(criteria: Partial<Row>, changes: Partial<Row>, now: Date): Promise<void> {
       const assignments = Object.keys(changes).map(column => `${column} = ?`);
-      const conditions = Object.keys(criteria).map(column => `${column} IS ?`);
+      // SQLite uses a partial index for `=`, but not for `IS`.
+      const conditions = Object.entries(criteria).map(
+        ([column, value]) => `${column} ${value === null ? 'IS' : '='} ?`,
+      );
       await executor.execute(
         `UPDATE ${table.name}
         SET ${assignments.join(', ')}, updatedAt = ${LATER_TIMESTAMP},

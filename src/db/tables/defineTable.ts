@@ -31,15 +31,19 @@ export function toSqlValue(value: unknown): SqlValue {
 export function defineTable<Row extends Entity>(options: TableOptions<Row>): Table<Row> {
   const {name, booleanColumns = [], derivedColumns = {}} = options;
   const columns: ColumnName<Row>[] = ['id', ...options.columns, 'updatedAt', 'syncState'];
+  const booleanIndexes = booleanColumns.map(column => columns.indexOf(column));
   const deriveFunctions = Object.values(derivedColumns);
   return {
     name,
     selectList: columns.join(', '),
     writtenColumns: [...columns, ...Object.keys(derivedColumns)],
-    encodeRow: row =>
-      columns
-        .map(column => toSqlValue(row[column]))
-        .concat(deriveFunctions.map(deriveValue => deriveValue(row))),
+    encodeRow(row) {
+      const values = columns.map(column => row[column] as SqlValue);
+      for (const index of booleanIndexes) {
+        values[index] = toSqlValue(values[index]);
+      }
+      return values.concat(deriveFunctions.map(deriveValue => deriveValue(row)));
+    },
     decodeRow(sqlRow) {
       const row: Record<string, unknown> = sqlRow;
       for (const column of booleanColumns) {

@@ -1,5 +1,5 @@
 /* eslint-disable no-bitwise -- A hash function operates on bits. */
-import {memoize} from './memoize';
+import {memoize} from '@domain/memoize';
 
 const FNV_OFFSET_BASIS = 0x811c9dc5;
 const FNV_PRIME = 0x01000193;

@@ -1,11 +1,11 @@
 import {addCalendarDays} from '@domain/dates/calendarDate';
+import {groupRows} from '@domain/groupRows';
+import {memoize} from '@domain/memoize';
 import type {CalendarDate, DateRange, Expense} from '@domain/types';
 
 import {isImportedId} from './importIds';
 import type {PlannedExpense} from './importPlan';
-import {memoize} from './memoize';
 import {arePayeeKeysSimilar, toPayeeKey} from './payee';
-import {groupRows} from './rowLists';
 
 export type StoredExpense = Pick<
   Expense,

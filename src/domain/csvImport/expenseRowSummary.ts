@@ -1,9 +1,10 @@
 import {getFractionDigits} from '@data/currencies';
+import {groupRows} from '@domain/groupRows';
 import type {CurrencyCode, DateRange, DecimalString} from '@domain/types';
 import Decimal from 'decimal.js';
 
 import type {PlannedExpense} from './importPlan';
-import {extendDateRange, groupRows} from './rowLists';
+import {extendDateRange} from './rowLists';
 
 export interface ExpenseRowSummary {
   expenseCount: number;

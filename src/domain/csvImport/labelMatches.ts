@@ -1,7 +1,6 @@
+import {groupRows} from '@domain/groupRows';
 import {MAX_NAME_LENGTH} from '@domain/labels';
 import {normalizeText} from '@domain/text';
-
-import {groupRows} from './rowLists';
 
 export interface NamedLabel {
   id: string;

@@ -1,13 +1,14 @@
 import type {BillInput} from '@domain/bills/buildBill';
 import {getDueDateOnOrAfter, getNextDueDate} from '@domain/bills/occurrences';
 import {countDaysBetween} from '@domain/dates/calendarDate';
+import {groupRows} from '@domain/groupRows';
 import {type Cadence, CADENCES, type CalendarDate} from '@domain/types';
 import Decimal from 'decimal.js';
 
 import type {PlannedExpense} from './importPlan';
 import {truncateName} from './labelMatches';
 import {getPayeeName, removeReferenceNumbers} from './payee';
-import {compareRowDates, groupRows} from './rowLists';
+import {compareRowDates} from './rowLists';
 
 /** Payments to one payee at a regular cadence, which the preview offers as a bill. */
 export interface RecurringPayment {

@@ -57,10 +57,15 @@ export function buildExpense(input: ExpenseInput, context: ExpenseContext): Expe
   assertValidHomeAmount(conversion.homeAmount);
   const isJournalUnlinked = previous?.isJournalUnlinked ?? false;
   return {
-    ...conversion,
     id: input.id,
     amount: input.amount,
     currency: input.currency,
+    homeAmount: conversion.homeAmount,
+    homeCurrency: conversion.homeCurrency,
+    rateUsed: conversion.rateUsed,
+    usdRate: conversion.usdRate,
+    originalHomeCurrency: conversion.originalHomeCurrency,
+    originalHomeUsdRate: conversion.originalHomeUsdRate,
     merchant: trimToNull(input.merchant),
     occurredAt: resolveOccurredAt(input, context),
     localDate: input.localDate,

@@ -3,6 +3,8 @@ import {AppError} from '@domain/AppError';
 import type {CurrencyCode, DecimalString} from '@domain/types';
 import Decimal from 'decimal.js';
 
+import {normalizeNumberInput, parseUnsignedNumber} from './numberInput';
+
 export const MAX_AMOUNT = new Decimal('1e9');
 
 export type AmountErrorCode =
@@ -11,36 +13,8 @@ export type AmountErrorCode =
 type AmountParseResult =
   {isValid: true; amount: DecimalString} | {isValid: false; errorCode: AmountErrorCode};
 
-/** Arabic-Indic, Persian, Devanagari, Bengali, Thai and Myanmar digits, by code point of zero. */
-const ZERO_CODE_POINTS = [0x660, 0x6f0, 0x966, 0x9e6, 0xe50, 0x1040];
-const ARABIC_DECIMAL_SEPARATOR = /\u066b/g;
-/** Spaces, apostrophes and the Arabic thousands separator never mark decimals. */
-const GROUPING_ONLY_CHARACTERS = /[\s'’\u066c]/g;
-/** Groups of three digits, or of two before the last as in `1,23,456`, then optional decimals. */
-const GROUPED_NUMBER = /^([1-9]\d{0,2}([.,])(?:\d{2,3}\2)*\d{3})(?:(?!\2)[.,](\d*))?$/;
-const UNGROUPED_NUMBER = /^(?=.*\d)(\d*)(?:[.,](\d*))?$/;
-
-function toAsciiDigit(character: string): string {
-  const codePoint = character.charCodeAt(0);
-  const zeroCodePoint = ZERO_CODE_POINTS.find(zero => codePoint >= zero && codePoint <= zero + 9);
-  return zeroCodePoint === undefined ? character : String(codePoint - zeroCodePoint);
-}
-
-function parseUnsignedNumber(text: string, fractionDigits: number): Decimal | null {
-  const grouped = GROUPED_NUMBER.exec(text);
-  const ungrouped = UNGROUPED_NUMBER.exec(text);
-  // `2,480` matches both patterns. It has decimals only in a three-decimal currency.
-  if (ungrouped && (!grouped || fractionDigits === 3)) {
-    return new Decimal(`${ungrouped[1] || 0}.${ungrouped[2] || 0}`);
-  }
-  if (grouped) {
-    return new Decimal(`${grouped[1]?.replace(/[.,]/g, '')}.${grouped[3] || 0}`);
-  }
-  return null;
-}
-
 function findAmountError(amount: Decimal, currency: CurrencyCode): AmountErrorCode | null {
-  if (!amount.greaterThan(0)) {
+  if (!amount.isPositive() || amount.isZero()) {
     return 'amountNotPositive';
   }
   if (amount.greaterThan(MAX_AMOUNT)) {
@@ -51,17 +25,13 @@ function findAmountError(amount: Decimal, currency: CurrencyCode): AmountErrorCo
 
 /** Parses typed or pasted `input` in any locale's notation. */
 export function parseAmountInput(input: string, currency: CurrencyCode): AmountParseResult {
-  const text = input
-    .normalize('NFKC')
-    .replace(GROUPING_ONLY_CHARACTERS, '')
-    .replace(ARABIC_DECIMAL_SEPARATOR, '.')
-    .replace(/\D/g, toAsciiDigit);
+  const text = normalizeNumberInput(input);
   if (text === '') {
     return {isValid: false, errorCode: 'amountRequired'};
   }
   const fractionDigits = getFractionDigits(currency);
   const unsignedText = text.replace(/^[-−]/, '');
-  const magnitude = parseUnsignedNumber(unsignedText, fractionDigits);
+  const magnitude = parseUnsignedNumber(unsignedText, fractionDigits === 3);
   if (magnitude === null) {
     return {isValid: false, errorCode: 'amountInvalid'};
   }

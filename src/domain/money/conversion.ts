@@ -15,6 +15,18 @@ const RATE_SIGNIFICANT_DIGITS = 12;
 /** 40 digits hold the exact product of any valid amount and rate. */
 const PreciseDecimal = Decimal.clone({precision: 40});
 
+const crossRateByKey = new Map<string, DecimalString>();
+
+/** Cached, because a bulk conversion repeats a few pairs of rates. */
+function getCrossRate(homeUsdRate: DecimalString, usdRate: DecimalString): DecimalString {
+  const key = `${homeUsdRate}/${usdRate}`;
+  const crossRate =
+    crossRateByKey.get(key) ??
+    Decimal.div(homeUsdRate, usdRate).toSignificantDigits(RATE_SIGNIFICANT_DIGITS).toFixed();
+  crossRateByKey.set(key, crossRate);
+  return crossRate;
+}
+
 /**
  * Converts `source.amount` to `homeCurrency`. Rates already in the snapshot of `source` take
  * precedence over `rates`, so a later rate change never alters history.
@@ -40,9 +52,7 @@ export function convertToHomeCurrency(
       .times(homeUsdRate)
       .dividedBy(usdRate)
       .toFixed(2, Decimal.ROUND_HALF_UP);
-    rateUsed = Decimal.div(homeUsdRate, usdRate)
-      .toSignificantDigits(RATE_SIGNIFICANT_DIGITS)
-      .toFixed();
+    rateUsed = getCrossRate(homeUsdRate, usdRate);
   }
   return {homeAmount, homeCurrency, rateUsed, usdRate, originalHomeCurrency, originalHomeUsdRate};
 }

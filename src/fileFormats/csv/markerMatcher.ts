@@ -1,5 +1,5 @@
-import {memoize} from '@domain/csvImport/memoize';
 import type {CsvSkipReason} from '@domain/csvImport/types';
+import {memoize} from '@domain/memoize';
 
 import {normalizeCell} from './cells/textCell';
 import {type CsvLayout, getCell} from './layout';

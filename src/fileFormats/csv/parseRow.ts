@@ -1,5 +1,5 @@
-import {memoize} from '@domain/csvImport/memoize';
 import type {CsvSkipReason} from '@domain/csvImport/types';
+import {memoize} from '@domain/memoize';
 import type {CurrencyCode} from '@domain/types';
 
 import {type AmountCell, createAmountParser} from './cells/amountCell';

@@ -6,9 +6,6 @@ import {createDataDirectory, DATA_DIRECTORY} from './filePaths';
 export async function openNativeSqlDriver(): Promise<SqlDriver> {
   await createDataDirectory();
   const database = open({name: 'spentiment.sqlite', location: DATA_DIRECTORY});
-  // On Android, SQLite may find no writable directory for sort files and statement journals.
-  await database.execute('PRAGMA temp_store = MEMORY');
-
   return {
     async execute(sql, parameters) {
       const {rows} = await database.execute(sql, [...parameters]);

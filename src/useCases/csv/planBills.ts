@@ -1,10 +1,11 @@
 import {findBillLinks, findDuplicatePayments} from '@domain/csvImport/billLinks';
 import type {PlannedExpense} from '@domain/csvImport/importPlan';
-import {memoize} from '@domain/csvImport/memoize';
 import {getPayeeName, toPayeeKey} from '@domain/csvImport/payee';
 import {findRecurringPayments, type RecurringPayment} from '@domain/csvImport/recurringPayments';
-import {extendDateRange, groupRows} from '@domain/csvImport/rowLists';
+import {extendDateRange} from '@domain/csvImport/rowLists';
 import {toCalendarDate} from '@domain/dates/calendarDate';
+import {groupRows} from '@domain/groupRows';
+import {memoize} from '@domain/memoize';
 import type {ReportProgress} from '@domain/progress';
 import type {Services} from '@services/Services';
 

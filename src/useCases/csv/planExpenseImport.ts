@@ -2,8 +2,8 @@ import {EMPTY_SUMMARY, extendSummary} from '@domain/csvImport/expenseRowSummary'
 import {createExpenseIdDeriver} from '@domain/csvImport/importIds';
 import type {ExcludedRow, ExpenseImportPlan, PlannedExpense} from '@domain/csvImport/importPlan';
 import {matchLabels, type NamedLabel} from '@domain/csvImport/labelMatches';
-import {memoize} from '@domain/csvImport/memoize';
 import type {CsvReadResult} from '@domain/csvImport/types';
+import {memoize} from '@domain/memoize';
 import {MAX_AMOUNT} from '@domain/money/amountInput';
 import {
   convertToHomeCurrency,

@@ -1,8 +1,9 @@
 import type {Queries} from '@db/repository';
 import {createIdDeriver} from '@domain/csvImport/importIds';
 import type {MoodImportPlan} from '@domain/csvImport/importPlan';
-import {compareRowDates, extendDateRange, groupRows} from '@domain/csvImport/rowLists';
+import {compareRowDates, extendDateRange} from '@domain/csvImport/rowLists';
 import type {CsvReadResult} from '@domain/csvImport/types';
+import {groupRows} from '@domain/groupRows';
 import type {ReportProgress} from '@domain/progress';
 
 import {separateNewRows} from './separateNewRows';

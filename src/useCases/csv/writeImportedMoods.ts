@@ -1,8 +1,8 @@
 import {AppError} from '@domain/AppError';
 import type {ImportChoices, MoodImportPlan, PlannedMood} from '@domain/csvImport/importPlan';
-import {groupRows} from '@domain/csvImport/rowLists';
 import {toLocalInstant} from '@domain/dates/calendarDate';
 import {createEditStamp} from '@domain/entity';
+import {groupRows} from '@domain/groupRows';
 import type {ReportProgress} from '@domain/progress';
 import type {MoodEntry} from '@domain/types';
 

@@ -1,7 +1,8 @@
 import type {ItemDetails} from '@domain/csvImport/importedItems';
 import type {PlannedMood} from '@domain/csvImport/importPlan';
-import {groupRows, indexByDate} from '@domain/csvImport/rowLists';
+import {indexByDate} from '@domain/csvImport/rowLists';
 import {createEditStamp} from '@domain/entity';
+import {groupRows} from '@domain/groupRows';
 import {mergeJournalTexts} from '@domain/journal/mergeJournalTexts';
 import type {ReportProgress} from '@domain/progress';
 import type {JournalEntry} from '@domain/types';

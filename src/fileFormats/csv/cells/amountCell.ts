@@ -1,5 +1,5 @@
-import {memoize} from '@domain/csvImport/memoize';
 import type {DecimalSeparator} from '@domain/csvImport/types';
+import {memoize} from '@domain/memoize';
 import type {CurrencyCode} from '@domain/types';
 import Decimal from 'decimal.js';
 
