@@ -38,9 +38,20 @@ async function deleteIfExists(path: string): Promise<void> {
   }
 }
 
+function isLibraryCopy(fileName: string): boolean {
+  return LIBRARY_COPY_PATTERNS.some(pattern => pattern.test(fileName));
+}
+
+/** The image picker's copy of a photo still has its location metadata. */
+async function deletePickerCopy(sourceUri: string): Promise<void> {
+  if (isLibraryCopy(sourceUri.slice(sourceUri.lastIndexOf('/') + 1))) {
+    await deleteIfExists(toFilePath(sourceUri));
+  }
+}
+
 async function deleteLibraryCopies(directory: string): Promise<void> {
   for (const entry of await fileSystem.readDir(directory)) {
-    if (LIBRARY_COPY_PATTERNS.some(pattern => pattern.test(entry.name))) {
+    if (isLibraryCopy(entry.name)) {
       await fileSystem.unlink(entry.path);
     }
   }
@@ -49,7 +60,7 @@ async function deleteLibraryCopies(directory: string): Promise<void> {
 export const nativeFileStorage: FileStorage = {
   async storePhoto(sourceUri, fileName) {
     const photoPath = getPhotoPath(fileName);
-    const encodedUri = await encodePhoto(sourceUri);
+    const encodedUri = await encodePhoto(sourceUri).finally(() => deletePickerCopy(sourceUri));
     await createPhotoDirectory();
     // On iOS, moveFile rejects when the destination exists.
     await deleteIfExists(photoPath);

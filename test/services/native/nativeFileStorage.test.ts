@@ -38,6 +38,16 @@ describe('photos', () => {
     expect(await nativeFileStorage.readPhotoBase64('a.jpg')).toBe('AQID');
   });
 
+  it("deletes the picker's copy of the original", async () => {
+    const sourcePath = `${CachesDirectoryPath}/rn_image_picker_lib_temp_1.jpg`;
+    fs.writeFileSync(sourcePath, 'original');
+    mockEncodedPhoto('AQID');
+
+    await nativeFileStorage.storePhoto(pathToFileURL(sourcePath).href, 'a.jpg');
+
+    expect(fs.existsSync(sourcePath)).toBe(false);
+  });
+
   it('replaces a photo that has the same fileName', async () => {
     await nativeFileStorage.writePhotoBase64('a.jpg', 'AAAA');
     mockEncodedPhoto('AQID');
