@@ -23,7 +23,7 @@ const baseURL = process.env.PREVIEW_URL ?? `http://localhost:${PORT}`;
 export default defineConfig({
   testDir: 'e2e',
   fullyParallel: true,
-  workers: 2,
+  workers: '100%',
   timeout: 180_000,
   expect: {timeout: 20_000},
   reporter: 'list',

@@ -38,7 +38,6 @@ export async function createNodeServices(dataDirectory: string): Promise<NodeSer
       subscribeToPresses: () => () => {},
     },
     authenticator: {
-      isAvailable: async () => false,
       authenticate: async () => 'unavailable',
       setAppSwitcherProtection: async () => {},
     },

@@ -5,7 +5,6 @@ import {getUrlParameter} from '../urlParameters';
 /** Succeeds, unless `?authentication=rejected` or `?authentication=unavailable`. */
 export function createBrowserAuthenticator(): Authenticator {
   return {
-    isAvailable: async () => getUrlParameter('authentication') !== 'unavailable',
     async authenticate() {
       const result = getUrlParameter('authentication');
       return result === 'rejected' || result === 'unavailable' ? result : 'success';

@@ -24,3 +24,11 @@ export const BUILT_IN_KINDS = [
   {id: 'impulse', name: 'Impulse'},
   {id: 'gift', name: 'Gift'},
 ] as const;
+
+/** Matches a built-in label only while the user has not renamed it. */
+export function findBuiltInLabel<BuiltIn extends {id: string; name: string}>(
+  builtIns: readonly BuiltIn[],
+  {id, name}: {id: string; name: string},
+) {
+  return builtIns.find(builtIn => builtIn.id === id && builtIn.name === name);
+}

@@ -1,16 +1,13 @@
-import {BUILT_IN_CATEGORIES, BUILT_IN_KINDS, OTHER_CATEGORY_ID} from '@data/builtInLabels';
+import {
+  BUILT_IN_CATEGORIES,
+  BUILT_IN_KINDS,
+  findBuiltInLabel,
+  OTHER_CATEGORY_ID,
+} from '@data/builtInLabels';
 import type {Category} from '@domain/types';
 import {useLoadLabelsQuery} from '@store/endpoints/labelEndpoints';
 import {useMemo} from 'react';
 import {useTranslation} from 'react-i18next';
-
-/** Matches a built-in label only while the user has not renamed it. */
-function findBuiltIn<BuiltIn extends {id: string; name: string}>(
-  builtIns: readonly BuiltIn[],
-  {id, name}: {id: string; name: string},
-) {
-  return builtIns.find(builtIn => builtIn.id === id && builtIn.name === name);
-}
 
 /**
  * Returns the categories, kinds and pay-with sources, archived ones included.
@@ -22,7 +19,7 @@ export function useLabels() {
 
   return useMemo(() => {
     const translatedCategories = (data?.categories ?? []).map(category => {
-      const builtIn = findBuiltIn(BUILT_IN_CATEGORIES, category);
+      const builtIn = findBuiltInLabel(BUILT_IN_CATEGORIES, category);
       return builtIn ? {...category, name: t(`labels.categories.${builtIn.id}`)} : category;
     });
     const categories = [
@@ -30,7 +27,7 @@ export function useLabels() {
       ...translatedCategories.filter(category => category.id === OTHER_CATEGORY_ID),
     ];
     const kinds = (data?.kinds ?? []).map(kind => {
-      const builtIn = findBuiltIn(BUILT_IN_KINDS, kind);
+      const builtIn = findBuiltInLabel(BUILT_IN_KINDS, kind);
       return builtIn ? {...kind, name: t(`labels.kinds.${builtIn.id}`)} : kind;
     });
 

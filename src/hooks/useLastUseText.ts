@@ -9,8 +9,10 @@ export function useLastUseText() {
   const {t} = useTranslation();
   const today = useToday();
   return function formatLastUse(lastUsedAt: CalendarDate | null): string {
-    return lastUsedAt
-      ? t('insights.waste.lastUsed', {count: countDaysBetween(lastUsedAt, today)})
-      : t('bills.usage.none');
+    if (lastUsedAt === null) {
+      return t('bills.usage.none');
+    }
+    const count = countDaysBetween(lastUsedAt, today);
+    return count > 0 ? t('bills.usage.daysAgo', {count}) : t('bills.usage.today');
   };
 }

@@ -1,3 +1,4 @@
+import {useHasOpenOverlay} from '@components/organisms/Overlay';
 import {planReminders} from '@domain/reminders/planReminders';
 import {formatReminder} from '@i18n/formatReminder';
 import {StackActions, useNavigation} from '@react-navigation/native';
@@ -55,12 +56,14 @@ function useReminderPresses(): void {
   const {reminderScheduler} = useServices();
   const {onboardingDone} = useSettings();
   const navigation = useNavigation();
+  const hasOpenOverlay = useHasOpenOverlay();
 
-  // A bill opens above any form. Returning to a tab passes through the form's discard guard.
+  // A bill opens above any form. Returning to a tab passes through the form's discard guard,
+  // and is skipped while a sheet is open, because closing its screen would lose its input.
   const openTarget = useEffectEvent((target: ReminderTarget) => {
     if (target.screen === 'bill') {
       navigation.dispatch(StackActions.push('BillDetail', {billId: target.billId}));
-    } else {
+    } else if (!hasOpenOverlay) {
       const screen = target.screen === 'bills' ? 'Bills' : 'Today';
       navigation.navigate('Main', {screen: 'Tabs', params: {screen}}, {pop: true});
     }

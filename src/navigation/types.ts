@@ -43,7 +43,7 @@ export type RootScreenProps<Name extends RootRouteName> = NativeStackScreenProps
 
 /** The screen of each route in `RouteParams`. */
 export type ScreenMap<RouteParams> = {
-  [Name in keyof RouteParams & RootRouteName]?: ComponentType<RootScreenProps<Name>>;
+  [Name in keyof RouteParams & RootRouteName]: ComponentType<RootScreenProps<Name>>;
 };
 
 declare global {

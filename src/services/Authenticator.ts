@@ -2,8 +2,6 @@
 export type AuthenticationResult = 'success' | 'rejected' | 'unavailable';
 
 export interface Authenticator {
-  /** Returns true when the device has a passcode or enrolled biometrics. */
-  isAvailable(): Promise<boolean>;
   authenticate(promptMessage: string): Promise<AuthenticationResult>;
   /** Hides or shows the app's content in the system app switcher. */
   setAppSwitcherProtection(isEnabled: boolean): Promise<void>;

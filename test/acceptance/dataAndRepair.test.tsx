@@ -3,8 +3,13 @@ import {countExpensesByLabel} from '@useCases/labels/countExpensesByLabel';
 
 import {addExpense, TEST_DATE} from '../support/builders';
 import {createTestServices} from '../support/createTestServices';
-import {pressDrawerItem} from '../support/pressDrawerItem';
-import {findControl, pressControl, renderApp, typeText} from '../support/renderApp';
+import {
+  findControl,
+  openDrawerDestination,
+  pressControl,
+  renderApp,
+  typeText,
+} from '../support/renderApp';
 import {addUnconvertedExpense, reloadExpense} from '../support/settingsBuilders';
 
 async function addExpenseWithNewSource(sourceName) {
@@ -18,14 +23,14 @@ async function addExpenseWithNewSource(sourceName) {
 }
 
 async function runCleanup() {
-  await pressDrawerItem('Data & Sync');
+  await openDrawerDestination('Data & Sync');
   await pressControl(/^Run Cleanup & Repair/);
 }
 
 it('check 3: saves a JPY expense without a rate, and Data & Sync lists the missing rate', async () => {
   const services = await createTestServices();
   await renderApp(services);
-  await pressDrawerItem('Data & Sync');
+  await openDrawerDestination('Data & Sync');
   await pressControl('Exchange rates');
   await typeText('Search currencies', 'jpy');
   await pressControl(/^Japanese Yen/i);
@@ -39,7 +44,7 @@ it('check 3: saves a JPY expense without a rate, and Data & Sync lists the missi
   await pressControl(/^Japanese Yen/i);
   await typeText('Amount', '1500');
   await pressControl('Save expense');
-  await pressDrawerItem('Data & Sync');
+  await openDrawerDestination('Data & Sync');
 
   expect(await screen.findByText('No exchange rate for JPY')).toBeOnTheScreen();
   expect(await services.repository.expenses.listByDate(TEST_DATE)).toMatchObject([
@@ -65,7 +70,7 @@ it('converts the expense with the rate typed after Fix', async () => {
   const services = await createTestServices();
   const expense = await addUnconvertedExpense(services);
   await renderApp(services);
-  await pressDrawerItem('Data & Sync');
+  await openDrawerDestination('Data & Sync');
 
   await pressControl('Fix, No exchange rate for JPY');
   await typeText('JPY for 1 USD', '187,5');

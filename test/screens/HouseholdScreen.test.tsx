@@ -1,9 +1,9 @@
-import {fireEvent, screen} from '@testing-library/react-native';
+import {screen} from '@testing-library/react-native';
 
 import {addExpense} from '../support/builders';
 import {createTestServices} from '../support/createTestServices';
 import {buildSummaryText, saveSelection} from '../support/householdBuilders';
-import {advanceTime, pressControl, renderApp, typeText} from '../support/renderApp';
+import {openDrawerDestination, pressControl, renderApp, typeText} from '../support/renderApp';
 
 let services;
 
@@ -14,10 +14,7 @@ beforeEach(async () => {
 
 async function openHousehold() {
   await renderApp(services);
-  await pressControl('Open menu');
-  // Under Jest, the open drawer keeps its animated accessibilityElementsHidden prop.
-  fireEvent.press(screen.getByLabelText('Household', {includeHiddenElements: true}));
-  await advanceTime();
+  await openDrawerDestination('Household');
 }
 
 async function pickSummary(overrides) {

@@ -4,10 +4,10 @@ import {Keyboard, Platform} from 'react-native';
 
 import {TEST_DATE} from '../support/builders';
 import {createTestServices} from '../support/createTestServices';
-import {pressDrawerItem} from '../support/pressDrawerItem';
 import {
   changeAppState,
   findControl,
+  openDrawerDestination,
   pressAndroidBack,
   pressControl,
   renderApp,
@@ -138,7 +138,7 @@ it.each([
   'switching isAppLockEnabled from %s with the result %s stores %s',
   async (isAppLockEnabled, result, expected) => {
     await launchApp({isAppLockEnabled});
-    await pressDrawerItem('Settings');
+    await openDrawerDestination('Settings');
     setAuthenticationResult(result);
 
     await pressControl('App lock');

@@ -1,4 +1,4 @@
-import {fireEvent, screen, waitFor} from '@testing-library/react-native';
+import {screen, waitFor} from '@testing-library/react-native';
 
 import {addExpense} from '../support/builders';
 import {createTestServices} from '../support/createTestServices';
@@ -8,7 +8,13 @@ import {
   importText,
   listStoredExpenses,
 } from '../support/csvBuilders';
-import {findControl, pressAndroidBack, pressControl, renderApp} from '../support/renderApp';
+import {
+  findControl,
+  openDrawerDestination,
+  pressAndroidBack,
+  pressControl,
+  renderApp,
+} from '../support/renderApp';
 
 const STATEMENT = buildStatement('2027-01-13,Museo,€9.00');
 
@@ -20,9 +26,7 @@ beforeEach(async () => {
 
 async function openDataRow(label) {
   await renderApp(services);
-  await pressControl('Open menu');
-  // An animated prop reveals the drawer to queries, and Jest does not update it.
-  fireEvent.press(screen.getByLabelText('Data & Sync', {includeHiddenElements: true}));
+  await openDrawerDestination('Data & Sync');
   await pressControl(label);
 }
 

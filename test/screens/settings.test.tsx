@@ -3,13 +3,18 @@ import {screen} from '@testing-library/react-native';
 import {addBill} from '../support/billBuilders';
 import {addExpense, setCachedRate} from '../support/builders';
 import {createTestServices} from '../support/createTestServices';
-import {pressDrawerItem} from '../support/pressDrawerItem';
-import {findControl, pressControl, renderApp, typeText} from '../support/renderApp';
+import {
+  findControl,
+  openDrawerDestination,
+  pressControl,
+  renderApp,
+  typeText,
+} from '../support/renderApp';
 import {reloadExpense} from '../support/settingsBuilders';
 
 async function renderSettings(services) {
   await renderApp(services);
-  await pressDrawerItem('Settings');
+  await openDrawerDestination('Settings');
 }
 
 it('reconverts the expenses only after the confirmation', async () => {

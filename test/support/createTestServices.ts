@@ -16,7 +16,10 @@ export async function createTestServices({
   deviceLocale = {},
 } = {}) {
   const database = await createFakeDatabase();
-  const fileStorage = createMemoryFileStorage(async sourceUri => new Blob([sourceUri]));
+  const fileStorage = {
+    ...createMemoryFileStorage(async sourceUri => new Blob([sourceUri])),
+    getPhotoUri: fileName => `file:///photos/${fileName}`,
+  };
   const pickPhoto = async () => ({status: 'picked', uri: 'file:///picked/photo.jpg'});
   const services = {
     database,
@@ -28,7 +31,6 @@ export async function createTestServices({
     fileTransfer: createFakeFileTransfer(fileStorage),
     reminderScheduler: createFakeReminderScheduler(),
     authenticator: {
-      isAvailable: jest.fn(async () => true),
       authenticate: jest.fn(async () => 'success'),
       setAppSwitcherProtection: jest.fn(async () => {}),
     },

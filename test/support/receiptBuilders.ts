@@ -9,10 +9,9 @@ export function setRecognizedLines({textRecognizer}, lines) {
   textRecognizer.recognize.mockResolvedValue({lines, confidence: 0.98});
 }
 
-/** Returns services that recognize MARKET_LINES, with photo URIs that a rendered test can show. */
+/** Returns services that recognize MARKET_LINES. */
 export async function createScanServices() {
   const services = await createTestServices();
-  services.fileStorage.getPhotoUri = fileName => `file:///photos/${fileName}`;
   setRecognizedLines(services, MARKET_LINES);
   return services;
 }

@@ -35,7 +35,9 @@ export async function typeText(label, text) {
 
 export async function openDrawerDestination(label) {
   await pressControl('Open menu');
-  await pressControl(label);
+  // Reanimated updates no props under Jest, so the open drawer still counts as hidden.
+  fireEvent.press(screen.getByLabelText(label, {includeHiddenElements: true}));
+  await advanceTime();
 }
 
 /** Confirms the open date or time picker with `localTime`, such as `2027-01-20T12:00`. */

@@ -1,4 +1,4 @@
-import {BUILT_IN_CATEGORIES} from '@data/builtInLabels';
+import {BUILT_IN_CATEGORIES, findBuiltInLabel} from '@data/builtInLabels';
 import {getFractionDigits} from '@data/currencies';
 import {getMonthRange} from '@domain/dates/calendarMonth';
 import type {ExpenseFilter} from '@domain/expenses/expenseList';
@@ -35,12 +35,6 @@ function findTotal(totals: readonly GroupTotal[], id: string): SpendingTotal | u
   return totals.find(total => total.key === id);
 }
 
-function findBuiltInId({id, name}: Category): string | null {
-  return BUILT_IN_CATEGORIES.some(builtIn => builtIn.id === id && builtIn.name === name)
-    ? id
-    : null;
-}
-
 /** Returns the active categories and bills, and the inactive ones that have spending. */
 export function buildShareOptions(
   {categories, bills, categoryTotals, billTotals}: MonthSpending,
@@ -61,7 +55,7 @@ export function buildShareOptions(
     .filter(category => !category.archived || findTotal(categoryTotals, category.id))
     .map(category => {
       const {icon, color} = category;
-      const builtInId = findBuiltInId(category);
+      const builtInId = findBuiltInLabel(BUILT_IN_CATEGORIES, category)?.id ?? null;
       return buildOption(category, categoryTotals, {type: 'category', builtInId, icon, color});
     });
   const billOptions = bills

@@ -1,10 +1,9 @@
-import {useConfirmation} from '@components/organisms/Dialog';
 import {useToast} from '@components/organisms/Toast';
 import type {Bill, DecimalString} from '@domain/types';
+import {useUndoableWrite} from '@hooks/useUndoableWrite';
 import {useWriteRunner} from '@hooks/useWriteRunner';
 import {useFormatter} from '@i18n/FormatterProvider';
 import {
-  useMarkSubscriptionUsedMutation,
   useSkipOccurrenceMutation,
   useUndoSkipOccurrenceMutation,
   useUpdateBillMutation,
@@ -15,42 +14,26 @@ import {useTranslation} from 'react-i18next';
 export function useBillActions({id, nextDueDate}: Bill) {
   const {t} = useTranslation();
   const {formatRecentDate} = useFormatter();
-  const requestConfirmation = useConfirmation();
+  const runUndoableWrite = useUndoableWrite();
   const showToast = useToast();
   const runWrite = useWriteRunner();
   const [skipOccurrence] = useSkipOccurrenceMutation();
   const [undoSkipOccurrence] = useUndoSkipOccurrenceMutation();
-  const [markSubscriptionUsed] = useMarkSubscriptionUsedMutation();
   const [updateBill] = useUpdateBillMutation();
 
-  async function skipWithUndo() {
-    const occurrence = {billId: id, dueDate: nextDueDate};
-    await skipOccurrence(occurrence).unwrap();
-    showToast({
-      message: t('bills.skip.done'),
-      action: {
-        label: t('common.undo'),
-        onPress: () => runWrite(() => undoSkipOccurrence(occurrence).unwrap()),
-      },
-    });
-  }
+  const occurrence = {billId: id, dueDate: nextDueDate};
 
   return {
-    async requestSkip() {
-      const isConfirmed = await requestConfirmation({
-        title: t('bills.skip.title', {date: formatRecentDate(nextDueDate, 'dayMonth')}),
-        message: t('bills.skip.message'),
-        confirmLabel: t('bills.skip.confirm'),
-      });
-      if (isConfirmed) {
-        await runWrite(skipWithUndo);
-      }
-    },
-
-    markUsed: () =>
-      runWrite(async () => {
-        await markSubscriptionUsed(id).unwrap();
-        showToast({message: t('bills.usage.marked')});
+    requestSkip: () =>
+      runUndoableWrite({
+        confirmation: {
+          title: t('bills.skip.title', {date: formatRecentDate(nextDueDate, 'dayMonth')}),
+          message: t('bills.skip.message'),
+          confirmLabel: t('bills.skip.confirm'),
+        },
+        write: () => skipOccurrence(occurrence).unwrap(),
+        message: t('bills.skip.done'),
+        undo: () => undoSkipOccurrence(occurrence).unwrap(),
       }),
 
     reactivateBill: () =>

@@ -1,6 +1,4 @@
-import {useConfirmation} from '@components/organisms/Dialog';
-import {useToast} from '@components/organisms/Toast';
-import {useWriteRunner} from '@hooks/useWriteRunner';
+import {useUndoableWrite} from '@hooks/useUndoableWrite';
 import {useDeleteBillMutation, useRestoreBillMutation} from '@store/endpoints/billEndpoints';
 import {useTranslation} from 'react-i18next';
 
@@ -9,29 +7,19 @@ export function useBillDeletion(onDeleted: () => void) {
   const {t} = useTranslation();
   const [deleteBill] = useDeleteBillMutation();
   const [restoreBill] = useRestoreBillMutation();
-  const requestConfirmation = useConfirmation();
-  const runWrite = useWriteRunner();
-  const showToast = useToast();
+  const runUndoableWrite = useUndoableWrite();
 
-  async function deleteWithUndo(billId: string) {
-    const deletedBill = await deleteBill(billId).unwrap();
-    const undoDeletion = () => runWrite(() => restoreBill(deletedBill).unwrap());
-    onDeleted();
-    showToast({
+  return (billId: string) =>
+    runUndoableWrite({
+      confirmation: {
+        title: t('bills.deleteDialog.title'),
+        message: t('bills.deleteDialog.message'),
+        confirmLabel: t('common.delete'),
+        isDestructive: true,
+      },
+      write: () => deleteBill(billId).unwrap(),
+      onWritten: onDeleted,
       message: t('bills.deleted'),
-      action: {label: t('common.undo'), onPress: undoDeletion},
+      undo: deletedBill => restoreBill(deletedBill).unwrap(),
     });
-  }
-
-  return async (billId: string) => {
-    const isConfirmed = await requestConfirmation({
-      title: t('bills.deleteDialog.title'),
-      message: t('bills.deleteDialog.message'),
-      confirmLabel: t('common.delete'),
-      isDestructive: true,
-    });
-    if (isConfirmed) {
-      await runWrite(() => deleteWithUndo(billId));
-    }
-  };
 }

@@ -1,8 +1,6 @@
-import {useConfirmation} from '@components/organisms/Dialog';
-import {useToast} from '@components/organisms/Toast';
-import {TOAST_ACTION_DURATION_MS} from '@components/organisms/Toast/ToastProvider';
+import {TOAST_ACTION_DURATION_MS} from '@components/organisms/Toast';
 import type {ExpenseDetails} from '@domain/expenses/expenseInput';
-import {useWriteRunner} from '@hooks/useWriteRunner';
+import {useUndoableWrite} from '@hooks/useUndoableWrite';
 import {
   useDeleteExpenseMutation,
   useRestoreExpenseMutation,
@@ -28,39 +26,22 @@ async function runWithRetainedPhoto<Result>(
 /** Returns a function that asks, deletes the expense, and then offers Undo. */
 export function useExpenseDeletion(onDeleted: () => void) {
   const {t} = useTranslation();
-  const requestConfirmation = useConfirmation();
-  const showToast = useToast();
-  const runWrite = useWriteRunner();
+  const runUndoableWrite = useUndoableWrite();
   const [deleteExpense] = useDeleteExpenseMutation();
   const [restoreExpense] = useRestoreExpenseMutation();
 
-  function undoDeletion(expense: ExpenseDetails) {
-    return runWithRetainedPhoto(expense, () => restoreExpense(expense).unwrap());
-  }
-
-  async function deleteWithUndo(expense: ExpenseDetails) {
-    const deletedExpense = await runWithRetainedPhoto(expense, () =>
-      deleteExpense(expense.id).unwrap(),
-    );
-    onDeleted();
-    showToast({
-      message: t('expenses.deleted'),
-      action: {
-        label: t('common.undo'),
-        onPress: () => runWrite(() => undoDeletion(deletedExpense)),
+  return (expense: ExpenseDetails) =>
+    runUndoableWrite({
+      confirmation: {
+        title: t('expenses.deleteDialog.title'),
+        message: t('expenses.deleteDialog.message'),
+        confirmLabel: t('common.delete'),
+        isDestructive: true,
       },
+      write: () => runWithRetainedPhoto(expense, () => deleteExpense(expense.id).unwrap()),
+      onWritten: onDeleted,
+      message: t('expenses.deleted'),
+      undo: deletedExpense =>
+        runWithRetainedPhoto(deletedExpense, () => restoreExpense(deletedExpense).unwrap()),
     });
-  }
-
-  return async (expense: ExpenseDetails) => {
-    const isConfirmed = await requestConfirmation({
-      title: t('expenses.deleteDialog.title'),
-      message: t('expenses.deleteDialog.message'),
-      confirmLabel: t('common.delete'),
-      isDestructive: true,
-    });
-    if (isConfirmed) {
-      await runWrite(() => deleteWithUndo(expense));
-    }
-  };
 }

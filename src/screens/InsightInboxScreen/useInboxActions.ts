@@ -1,13 +1,9 @@
-import {useToast} from '@components/organisms/Toast';
 import type {InsightState} from '@domain/insights/insight';
 import {buildSupportingFilter} from '@domain/insights/supportingExpenses';
-import type {CalendarDate} from '@domain/types';
+import {useUndoableWrite} from '@hooks/useUndoableWrite';
+import {useUsageRecorder} from '@hooks/useUsageRecorder';
 import {useWriteRunner} from '@hooks/useWriteRunner';
 import {useNavigation} from '@react-navigation/native';
-import {
-  useMarkSubscriptionUsedMutation,
-  useUpdateBillMutation,
-} from '@store/endpoints/billEndpoints';
 import {useSetInsightStateMutation} from '@store/endpoints/insightEndpoints';
 import type {InboxCard} from '@useCases/insights/inbox';
 import {useTranslation} from 'react-i18next';
@@ -19,39 +15,19 @@ export type InboxActions = ReturnType<typeof useInboxActions>;
 export function useInboxActions() {
   const {t} = useTranslation();
   const navigation = useNavigation();
-  const showToast = useToast();
   const runWrite = useWriteRunner();
+  const runUndoableWrite = useUndoableWrite();
   const [setInsightState] = useSetInsightStateMutation();
-  const [markSubscriptionUsed] = useMarkSubscriptionUsedMutation();
-  const [updateBill] = useUpdateBillMutation();
-
-  function runUndoableWrite(
-    message: string,
-    write: () => Promise<unknown>,
-    undo: () => Promise<unknown>,
-  ) {
-    runWrite(async () => {
-      await write();
-      showToast({message, action: {label: t('common.undo'), onPress: () => runWrite(undo)}});
-    });
-  }
 
   return {
-    moveCards(ids: string[], previousState: InsightState, state: InsightState) {
-      runUndoableWrite(
-        t(`insights.inbox.moved.${state}`),
-        () => setInsightState({ids, state}).unwrap(),
-        () => setInsightState({ids, state: previousState}).unwrap(),
-      );
-    },
+    markUsed: useUsageRecorder(),
 
-    markUsed(billId: string, previousLastUsedAt: CalendarDate | null) {
-      runUndoableWrite(
-        t('bills.usage.marked'),
-        () => markSubscriptionUsed(billId).unwrap(),
-        () => updateBill({id: billId, lastUsedAt: previousLastUsedAt}).unwrap(),
-      );
-    },
+    moveCards: (ids: string[], previousState: InsightState, state: InsightState) =>
+      runUndoableWrite({
+        write: () => setInsightState({ids, state}).unwrap(),
+        message: t(`insights.inbox.moved.${state}`),
+        undo: () => setInsightState({ids, state: previousState}).unwrap(),
+      }),
 
     /** Opens the supporting expenses, or the bill when it has no payment yet. */
     openCard(card: InboxCard, {title, body, explanation = body}: CardText) {

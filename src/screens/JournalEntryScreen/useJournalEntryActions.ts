@@ -1,6 +1,7 @@
 import {useConfirmation} from '@components/organisms/Dialog';
 import {useToast} from '@components/organisms/Toast';
 import type {CalendarDate} from '@domain/types';
+import {useUndoableWrite} from '@hooks/useUndoableWrite';
 import {useWriteRunner} from '@hooks/useWriteRunner';
 import {useFormatter} from '@i18n/FormatterProvider';
 import {useNavigation} from '@react-navigation/native';
@@ -24,6 +25,7 @@ export function useJournalEntryActions(
   const requestConfirmation = useConfirmation();
   const showToast = useToast();
   const runWrite = useWriteRunner();
+  const runUndoableWrite = useUndoableWrite();
   const [moveEntry] = useMoveJournalEntryMutation();
   const [deleteEntry] = useDeleteJournalEntryMutation();
   const [restoreText] = useRestoreJournalTextMutation();
@@ -51,28 +53,20 @@ export function useJournalEntryActions(
     }
   }
 
-  async function deleteWithUndo() {
-    const text = getText();
-    await deleteEntry(date).unwrap();
-    navigation.goBack();
-    showToast({
-      message: t('journal.entry.deleted'),
-      action: {
-        label: t('common.undo'),
-        onPress: () => runWrite(() => restoreText({date, text}).unwrap()),
-      },
-    });
-  }
-
   async function requestDeletion() {
-    const isConfirmed = await requestConfirmation({
-      title: t('journal.entry.deleteDialog.title'),
-      message: t('journal.entry.deleteDialog.message'),
-      confirmLabel: t('common.delete'),
-      isDestructive: true,
-    });
-    if (isConfirmed && (await flushText())) {
-      await runWrite(deleteWithUndo);
+    if (await flushText()) {
+      await runUndoableWrite({
+        confirmation: {
+          title: t('journal.entry.deleteDialog.title'),
+          message: t('journal.entry.deleteDialog.message'),
+          confirmLabel: t('common.delete'),
+          isDestructive: true,
+        },
+        write: () => deleteEntry(date).unwrap(),
+        onWritten: navigation.goBack,
+        message: t('journal.entry.deleted'),
+        undo: () => restoreText({date, text: getText()}).unwrap(),
+      });
     }
   }
 

@@ -6,7 +6,7 @@ import type {Authenticator} from '../Authenticator';
 
 const MAX_BLUR_INTENSITY = 1;
 
-async function isAvailable(): Promise<boolean> {
+async function hasDevicePasscode(): Promise<boolean> {
   return (await getEnrolledLevelAsync()) !== SecurityLevel.NONE;
 }
 
@@ -26,11 +26,9 @@ async function setAndroidSecureFlag(isEnabled: boolean): Promise<void> {
 }
 
 export const nativeAuthenticator: Authenticator = {
-  isAvailable,
-
   async authenticate(promptMessage) {
     // The error codes cannot decide this: `not_available` also means that the sensor is busy.
-    if (!(await isAvailable())) {
+    if (!(await hasDevicePasscode())) {
       return 'unavailable';
     }
     const {success} = await authenticateAsync({promptMessage, requireConfirmation: false});

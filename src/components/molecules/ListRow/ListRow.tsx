@@ -2,7 +2,10 @@ import {AppText} from '@components/atoms/AppText';
 import {Touchable, type TouchableProps} from '@components/atoms/Touchable';
 import {SIZES} from '@constants/layout';
 import type {ReactNode} from 'react';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
+
+/** `trailing` moves to a line of its own when it would leave the texts less than this. */
+const MIN_TEXT_WIDTH = 80;
 
 interface ListRowProps extends Pick<TouchableProps, 'role' | 'aria-checked'> {
   title: string;
@@ -26,10 +29,11 @@ export function ListRow({
   accessibilityLabel,
   ...touchableProps
 }: ListRowProps) {
+  const {fontScale} = useWindowDimensions();
   const content = (
     <>
       {leading}
-      <View style={styles.texts}>
+      <View style={[styles.texts, {flexBasis: MIN_TEXT_WIDTH * fontScale}]}>
         <AppText variant="row" numberOfLines={2}>
           {title}
         </AppText>
@@ -61,13 +65,16 @@ export function ListRow({
 const styles = StyleSheet.create({
   row: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
-    gap: 12,
+    alignContent: 'center',
+    columnGap: 12,
+    rowGap: 4,
     minHeight: SIZES.row,
     paddingVertical: 10,
   },
-  texts: {flex: 1, gap: 1},
+  texts: {flexGrow: 1, gap: 1},
   subtitleLine: {flexDirection: 'row', alignItems: 'center', gap: 5},
-  subtitle: {flexShrink: 1},
-  trailing: {alignItems: 'flex-end', gap: 2, maxWidth: '55%'},
+  subtitle: {flex: 1, minWidth: 0},
+  trailing: {alignItems: 'flex-end', gap: 2, maxWidth: '100%', marginLeft: 'auto'},
 });

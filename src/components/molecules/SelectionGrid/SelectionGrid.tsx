@@ -8,6 +8,7 @@ import {StyleSheet, useWindowDimensions, View} from 'react-native';
 
 /** Below this window width, in text-scaled points, four labels no longer fit in a line. */
 const MIN_FOUR_COLUMN_WIDTH = 350;
+const MAX_FULL_SIZE_LABEL_LENGTH = 11;
 
 interface SelectionGridProps<Value> {
   options: readonly {value: Value; label: string; image: ReactNode; selectedTint?: string}[];
@@ -42,7 +43,8 @@ export function SelectionGrid<Value extends string>({
             ]}>
             {image}
             <AppText
-              variant="tag"
+              variant={label.length > MAX_FULL_SIZE_LABEL_LENGTH ? 'micro' : 'tag'}
+              adjustsFontSizeToFit
               align="center"
               numberOfLines={1}
               maxFontSizeMultiplier={COMPACT_FONT_SCALE}

@@ -6,6 +6,7 @@ import {CURRENCY_CODES} from '@data/currencies';
 import {normalizeText} from '@domain/text';
 import type {CurrencyCode} from '@domain/types';
 import {useFormatter} from '@i18n/FormatterProvider';
+import {useCurrencyName} from '@i18n/useCurrencyName';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {FlatList, StyleSheet, View} from 'react-native';
@@ -25,10 +26,10 @@ export function CurrencyList({selectedCurrency, onSelect}: CurrencyListProps) {
   const [orderedCodes] = useState(() => [
     ...new Set([selectedCurrency, homeCurrency, ...COMMON_CURRENCIES, ...CURRENCY_CODES]),
   ]);
-  const names: Record<CurrencyCode, string> = t('currencies', {returnObjects: true});
+  const getCurrencyName = useCurrencyName();
   const searchKey = normalizeText(searchText);
   const matchingCodes = orderedCodes.filter(code =>
-    normalizeText(`${code} ${names[code]}`).includes(searchKey),
+    normalizeText(`${code} ${getCurrencyName(code)}`).includes(searchKey),
   );
 
   return (
@@ -46,7 +47,7 @@ export function CurrencyList({selectedCurrency, onSelect}: CurrencyListProps) {
         keyboardShouldPersistTaps="handled"
         renderItem={({item: code}) => (
           <ChoiceRow
-            title={names[code] ?? code}
+            title={getCurrencyName(code)}
             leading={<CurrencyTile currency={code} />}
             isSelected={code === selectedCurrency}
             onPress={() => onSelect(code)}

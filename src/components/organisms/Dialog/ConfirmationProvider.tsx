@@ -4,7 +4,7 @@ import {useTranslation} from 'react-i18next';
 
 import {Dialog} from './Dialog';
 
-interface Confirmation {
+export interface Confirmation {
   title: string;
   message: string;
   confirmLabel: string;

@@ -1,2 +1,3 @@
-export {ConfirmationProvider, useConfirmation} from './ConfirmationProvider';
+export {type Confirmation, ConfirmationProvider, useConfirmation} from './ConfirmationProvider';
+export {Dialog} from './Dialog';
 export {useDiscardConfirmation} from './useDiscardConfirmation';

@@ -31,7 +31,7 @@ export function OverlayProvider({children}: PropsWithChildren) {
  * therefore open while another closes, which iOS refuses, and the app lock covers them all.
  */
 export function OverlayHost({children}: PropsWithChildren) {
-  const isCovered = useContext(OpenIdsContext).length > 0;
+  const isCovered = useHasOpenOverlay();
   return (
     <>
       <View collapsable={false} aria-hidden={isCovered} style={styles.content}>
@@ -40,6 +40,10 @@ export function OverlayHost({children}: PropsWithChildren) {
       <PortalHost name="root" />
     </>
   );
+}
+
+export function useHasOpenOverlay(): boolean {
+  return useContext(OpenIdsContext).length > 0;
 }
 
 /** Registers an overlay while `isVisible`. Returns true while no other overlay is above it. */

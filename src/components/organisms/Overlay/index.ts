@@ -1,2 +1,2 @@
 export {Overlay} from './Overlay';
-export {OverlayHost, OverlayProvider} from './OverlayProvider';
+export {OverlayHost, OverlayProvider, useHasOpenOverlay} from './OverlayProvider';

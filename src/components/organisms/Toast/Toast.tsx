@@ -9,8 +9,8 @@ import {StyleSheet, View} from 'react-native';
 import {KeyboardStickyView} from 'react-native-keyboard-controller';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
-/** Clears the tab bar with its center button, and the footer of a form. */
-const BOTTOM_OFFSET = 92;
+/** Clears the tab bar with its center button. */
+const TAB_BAR_CLEARANCE = 92;
 
 export interface ToastProps {
   message: string;
@@ -18,14 +18,15 @@ export interface ToastProps {
   action?: {label: string; onPress(): void};
 }
 
-export function Toast({message, tone, action}: ToastProps) {
+export function Toast({message, tone, action, footerHeight}: ToastProps & {footerHeight: number}) {
   const {colors} = useTheme();
   const insets = useSafeAreaInsets();
+  const bottom = Math.max(insets.bottom + TAB_BAR_CLEARANCE, footerHeight);
   return (
     <KeyboardStickyView
       offset={{opened: insets.bottom}}
       pointerEvents={action ? 'box-none' : 'none'}
-      style={[styles.container, {bottom: insets.bottom + BOTTOM_OFFSET}]}>
+      style={[styles.container, {bottom}]}>
       <View
         role="status"
         style={[styles.toast, {backgroundColor: colors.brand, borderColor: colors.brandOverlay}]}>

@@ -12,8 +12,11 @@ const ToastContext = createContext<(toast: ToastProps) => void>(() => {
   throw new Error('useToast requires a ToastProvider');
 });
 
+const FooterHeightContext = createContext<(footerHeight: number) => void>(() => {});
+
 export function ToastProvider({children}: PropsWithChildren) {
   const [toast, setToast] = useState<ToastProps | null>(null);
+  const [footerHeight, setFooterHeight] = useState(0);
 
   useEffect(() => {
     if (!toast) {
@@ -47,4 +50,16 @@ export function ToastProvider({children}: PropsWithChildren) {
 /** Returns the function that shows a toast, with a haptic. A new toast replaces the current one. */
 export function useToast() {
   return useContext(ToastContext);
+}
+
+/** Keeps toasts above a footer of `footerHeight`. Zero leaves their position as it is. */
+export function useToastClearance(footerHeight: number): void {
+  const setFooterHeight = useContext(FooterHeightContext);
+  useEffect(() => {
+    if (footerHeight === 0) {
+      return undefined;
+    }
+    setFooterHeight(footerHeight);
+    return () => setFooterHeight(0);
+  }, [footerHeight, setFooterHeight]);
 }

@@ -1,1 +1,6 @@
-export {ToastProvider, useToast} from './ToastProvider';
+export {
+  TOAST_ACTION_DURATION_MS,
+  ToastProvider,
+  useToast,
+  useToastClearance,
+} from './ToastProvider';

@@ -1,9 +1,10 @@
 import {AppText} from '@components/atoms/AppText';
 import {IconButton} from '@components/atoms/IconButton';
+import {useToastClearance} from '@components/organisms/Toast';
 import {SPACING} from '@constants/layout';
 import {faChevronLeft} from '@fortawesome/free-solid-svg-icons/faChevronLeft';
 import {faXmark} from '@fortawesome/free-solid-svg-icons/faXmark';
-import {useNavigation} from '@react-navigation/native';
+import {useIsFocused, useNavigation} from '@react-navigation/native';
 import {useTheme} from '@theme/ThemeProvider';
 import {type PropsWithChildren, type ReactNode, useState} from 'react';
 import {useTranslation} from 'react-i18next';
@@ -39,6 +40,7 @@ export function StackScreenLayout({
   const insets = useSafeAreaInsets();
   const [footerHeight, setFooterHeight] = useState(0);
   const contentBottomInset = footer ? 0 : insets.bottom;
+  useToastClearance(useIsFocused() && footer ? footerHeight : 0);
 
   return (
     <View style={contentStyles.screen}>

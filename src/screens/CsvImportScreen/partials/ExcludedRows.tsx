@@ -4,7 +4,7 @@ import {ListRow} from '@components/molecules/ListRow';
 import {RowGroup} from '@components/molecules/RowGroup';
 import {SectionHeader} from '@components/molecules/SectionHeader';
 import type {ExcludedRow} from '@domain/csvImport/importPlan';
-import {groupRows} from '@domain/csvImport/rowLists';
+import {groupRows} from '@domain/groupRows';
 import {faArrowDown} from '@fortawesome/free-solid-svg-icons/faArrowDown';
 import {faBan} from '@fortawesome/free-solid-svg-icons/faBan';
 import {faCalculator} from '@fortawesome/free-solid-svg-icons/faCalculator';

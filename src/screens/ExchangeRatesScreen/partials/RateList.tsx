@@ -4,7 +4,7 @@ import {SectionHeader} from '@components/molecules/SectionHeader';
 import {CardList} from '@components/organisms/CardList';
 import type {CurrencyRate} from '@domain/money/currencyRate';
 import {faMagnifyingGlass} from '@fortawesome/free-solid-svg-icons/faMagnifyingGlass';
-import {useCurrencyName} from '@hooks/useCurrencyName';
+import {useCurrencyName} from '@i18n/useCurrencyName';
 import {useTranslation} from 'react-i18next';
 
 import {buildRateSections} from '../mappers';

@@ -1,5 +1,5 @@
 import {Button} from '@components/atoms/Button';
-import {Dialog} from '@components/organisms/Dialog/Dialog';
+import {Dialog} from '@components/organisms/Dialog';
 import type {SerializedAppError} from '@domain/AppError';
 import {MAX_SUMMARY_MEGABYTES, SUMMARY_ERROR_CODES} from '@domain/household/importErrors';
 import {useTranslation} from 'react-i18next';

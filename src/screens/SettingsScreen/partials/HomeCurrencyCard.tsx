@@ -2,8 +2,8 @@ import {AppText} from '@components/atoms/AppText';
 import {Chip} from '@components/atoms/Chip';
 import {SummaryCard} from '@components/molecules/SummaryCard';
 import {faChevronRight} from '@fortawesome/free-solid-svg-icons/faChevronRight';
-import {useCurrencyName} from '@hooks/useCurrencyName';
 import {useSettings} from '@hooks/useSettings';
+import {useCurrencyName} from '@i18n/useCurrencyName';
 import {useTranslation} from 'react-i18next';
 
 export function HomeCurrencyCard({onChange}: {onChange(): void}) {

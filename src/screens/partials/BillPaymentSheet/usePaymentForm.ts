@@ -1,10 +1,9 @@
 import {useSheetDiscardGuard} from '@components/organisms/Sheet';
-import {useToast} from '@components/organisms/Toast';
 import {requireAmount} from '@domain/money/amountInput';
 import type {Bill, CalendarDate, CurrencyCode} from '@domain/types';
 import {useToday} from '@hooks/useDeviceState';
 import {useSubmit} from '@hooks/useSubmit';
-import {useWriteRunner} from '@hooks/useWriteRunner';
+import {useUndoToast} from '@hooks/useUndoableWrite';
 import {useFormatter} from '@i18n/FormatterProvider';
 import {useMarkBillPaidMutation} from '@store/endpoints/billEndpoints';
 import {useDeleteExpenseMutation} from '@store/endpoints/expenseEndpoints';
@@ -22,8 +21,7 @@ export function usePaymentForm(bill: Bill, onSaved: () => void) {
   const {t} = useTranslation();
   const {formatAmountInput} = useFormatter();
   const today = useToday();
-  const showToast = useToast();
-  const runWrite = useWriteRunner();
+  const showUndoToast = useUndoToast();
   const [markBillPaid] = useMarkBillPaidMutation();
   const [deleteExpense] = useDeleteExpenseMutation();
   const form = useForm<PaymentFormValues>({
@@ -45,13 +43,7 @@ export function usePaymentForm(bill: Bill, onSaved: () => void) {
       payWithId: values.payWithId,
     }).unwrap();
     onSaved();
-    showToast({
-      message: t('bills.pay.saved'),
-      action: {
-        label: t('common.undo'),
-        onPress: () => runWrite(() => deleteExpense(payment.id).unwrap()),
-      },
-    });
+    showUndoToast(t('bills.pay.saved'), () => deleteExpense(payment.id).unwrap());
   });
 
   return {form, submitForm: form.handleSubmit(submit), hasSaveError: error !== null};

@@ -4,7 +4,7 @@ import {TextField} from '@components/molecules/TextField';
 import {Sheet, SheetBody, type SheetControlProps} from '@components/organisms/Sheet';
 import {faRotateLeft} from '@fortawesome/free-solid-svg-icons/faRotateLeft';
 import {faTrashCan} from '@fortawesome/free-solid-svg-icons/faTrashCan';
-import {useCurrencyName} from '@hooks/useCurrencyName';
+import {useCurrencyName} from '@i18n/useCurrencyName';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 

@@ -1,6 +1,7 @@
 import {useToast} from '@components/organisms/Toast';
 import type {RepairFinding} from '@domain/repair/repairFindings';
 import type {CurrencyCode} from '@domain/types';
+import {useUndoableWrite} from '@hooks/useUndoableWrite';
 import {useWriteRunner} from '@hooks/useWriteRunner';
 import {useNavigation} from '@react-navigation/native';
 import {
@@ -15,6 +16,7 @@ export function useFindingActions(requestRate: (currency: CurrencyCode) => void)
   const navigation = useNavigation();
   const showToast = useToast();
   const runWrite = useWriteRunner();
+  const runUndoableWrite = useUndoableWrite();
   const [fixRepairIssue] = useFixRepairIssueMutation();
   const [setStatus] = useSetRepairIssueStatusMutation();
 
@@ -36,12 +38,10 @@ export function useFindingActions(requestRate: (currency: CurrencyCode) => void)
   }
 
   function ignoreFinding(finding: RepairFinding) {
-    runWrite(async () => {
-      await setStatus({finding, status: 'ignored'}).unwrap();
-      showToast({
-        message: t('repair.ignored'),
-        action: {label: t('common.undo'), onPress: () => reopenFinding(finding)},
-      });
+    runUndoableWrite({
+      write: () => setStatus({finding, status: 'ignored'}).unwrap(),
+      message: t('repair.ignored'),
+      undo: () => setStatus({finding, status: 'open'}).unwrap(),
     });
   }
 

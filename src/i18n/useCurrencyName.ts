@@ -1,6 +1,6 @@
 import type {CurrencyCode} from '@domain/types';
-import {useTranslation} from 'react-i18next';
 import {useMemo} from 'react';
+import {useTranslation} from 'react-i18next';
 
 /** Returns a function that names a currency in the current language. */
 export function useCurrencyName(): (currency: CurrencyCode) => string {
