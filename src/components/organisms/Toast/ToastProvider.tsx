@@ -41,8 +41,14 @@ export function ToastProvider({children}: PropsWithChildren) {
 
   return (
     <ToastContext value={setToast}>
-      {children}
-      {toast && <Toast {...toast} action={toast.action && {...toast.action, onPress: runAction}} />}
+      <FooterHeightContext value={setFooterHeight}>{children}</FooterHeightContext>
+      {toast && (
+        <Toast
+          {...toast}
+          footerHeight={footerHeight}
+          action={toast.action && {...toast.action, onPress: runAction}}
+        />
+      )}
     </ToastContext>
   );
 }
