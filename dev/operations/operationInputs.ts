@@ -19,7 +19,7 @@ import {saveMood} from '@useCases/moods/saveMood';
 
 import type {OperationContext} from './Operation';
 
-export function buildExpenseInput({services, today}: OperationContext): ExpenseInput {
+function buildExpenseInput({services, today}: OperationContext): ExpenseInput {
   return {
     id: services.generateId(),
     amount: '12.40',
@@ -31,7 +31,7 @@ export function buildExpenseInput({services, today}: OperationContext): ExpenseI
   };
 }
 
-export function buildBillInput({services, today}: OperationContext): BillInput {
+function buildBillInput({services, today}: OperationContext): BillInput {
   return {
     id: services.generateId(),
     name: 'Gym',

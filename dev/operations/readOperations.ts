@@ -1,7 +1,7 @@
 import {getMonthRange, toCalendarMonth} from '@domain/dates/calendarMonth';
 import type {ExpenseFilter} from '@domain/expenses/expenseList';
 import {DEFAULT_CONNECTION_PERIOD} from '@domain/insights/periods';
-import {loadBackupOverview, loadBackupStatus} from '@useCases/backup/loadBackupStatus';
+import {findOldestPendingTimestamp, loadBackupOverview} from '@useCases/backup/loadBackupStatus';
 import {loadBillDetails} from '@useCases/bills/loadBillDetails';
 import {listBills, loadBillsSummary} from '@useCases/bills/loadBills';
 import {listCsvImports} from '@useCases/csv/listCsvImports';
@@ -43,6 +43,7 @@ export const READ_OPERATIONS: Record<string, Operation> = {
       await loadMonthOutlook(services, today);
       await listBills(services);
       await countUnreadInsights(services);
+      await findOldestPendingTimestamp(services);
     },
   loadInsights:
     ({services, today}) =>
@@ -107,10 +108,6 @@ export const READ_OPERATIONS: Record<string, Operation> = {
     ({services, today}) =>
     () =>
       loadHousehold(services, toCalendarMonth(today)),
-  loadBackupStatus:
-    ({services}) =>
-    () =>
-      loadBackupStatus(services),
   loadBackupOverview:
     ({services}) =>
     () =>

@@ -35,7 +35,7 @@ export const CADENCES = ['weekly', 'monthly', 'quarterly', 'yearly'] as const;
 
 export type Mood = (typeof MOODS)[number];
 export type SyncState = (typeof SYNC_STATES)[number];
-export type ExpenseSource = (typeof EXPENSE_SOURCES)[number];
+type ExpenseSource = (typeof EXPENSE_SOURCES)[number];
 export type PayWithType = (typeof PAY_WITH_TYPES)[number];
 export type BillType = (typeof BILL_TYPES)[number];
 export type Cadence = (typeof CADENCES)[number];

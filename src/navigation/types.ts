@@ -21,7 +21,7 @@ export type TabRouteParams = {
 
 export type DrawerRouteParams = {Tabs: NavigatorScreenParams<TabRouteParams>};
 
-export type RootRouteParams = {
+type RootRouteParams = {
   Welcome: undefined;
   Main: NavigatorScreenParams<DrawerRouteParams> | undefined;
 } & BackupRouteParams &
@@ -34,7 +34,7 @@ export type RootRouteParams = {
   ReceiptRouteParams &
   SettingsRouteParams;
 
-export type RootRouteName = keyof RootRouteParams;
+type RootRouteName = keyof RootRouteParams;
 
 export type RootScreenProps<Name extends RootRouteName> = NativeStackScreenProps<
   RootRouteParams,

@@ -1,3 +1,4 @@
+import {groupRows} from '@domain/groupRows';
 /** Consecutive text pixels of one mask row. `endX` is exclusive. */
 export interface Run {
   y: number;
@@ -35,21 +36,10 @@ function decodeRuns(runEdges: Int32Array): RunNode[] {
   return runs;
 }
 
-function groupRuns<Key>(runs: RunNode[], getKey: (run: RunNode) => Key): Map<Key, RunNode[]> {
-  const groups = new Map<Key, RunNode[]>();
-  for (const run of runs) {
-    const key = getKey(run);
-    const group = groups.get(key) ?? [];
-    group.push(run);
-    groups.set(key, group);
-  }
-  return groups;
-}
-
 /** Groups the runs that touch. `runEdges` holds `y, startX, y, endX` for each run. */
 export function findConnectedComponents(runEdges: Int32Array): Run[][] {
   const runs = decodeRuns(runEdges);
-  const runsByRow = groupRuns(runs, run => run.y);
+  const runsByRow = groupRows(runs, run => run.y);
   for (const run of runs) {
     for (const upperRun of runsByRow.get(run.y - 1) ?? []) {
       if (upperRun.startX < run.endX && run.startX < upperRun.endX) {
@@ -57,5 +47,5 @@ export function findConnectedComponents(runEdges: Int32Array): Run[][] {
       }
     }
   }
-  return [...groupRuns(runs, findRoot).values()];
+  return [...groupRows(runs, findRoot).values()];
 }

@@ -1,5 +1,5 @@
 /** `unavailable` means that the device has no passcode, so nothing can be verified. */
-export type AuthenticationResult = 'success' | 'rejected' | 'unavailable';
+type AuthenticationResult = 'success' | 'rejected' | 'unavailable';
 
 export interface Authenticator {
   authenticate(promptMessage: string): Promise<AuthenticationResult>;

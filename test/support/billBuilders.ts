@@ -4,7 +4,7 @@ import {saveBill} from '@useCases/bills/saveBill';
 
 import {generateTestId} from './builders';
 
-export function buildBillInput(overrides = {}) {
+function buildBillInput(overrides = {}) {
   return {
     id: generateTestId(),
     name: 'Electricity',

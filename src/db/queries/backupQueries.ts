@@ -5,7 +5,6 @@ import {
   type RowCounts,
   USER_TABLE_NAMES,
 } from '@domain/backup/archivedTables';
-import type {PendingChanges} from '@domain/backup/backupStatus';
 import type {Entity, Timestamp} from '@domain/types';
 
 import type {SqlExecutor} from '../connection';
@@ -22,15 +21,16 @@ const IS_ENTRY_PENDING = `(syncState = 'pending' OR NOT EXISTS (
   SELECT 1 FROM journalVersions WHERE id = journalEntries.id AND updatedAt = journalEntries.updatedAt
 ))`;
 
-/** `syncState <> 'clean'` selects the partial index of each table. */
-const PENDING_CHANGE_SELECTS = [
-  `SELECT count(*) AS rowCount, min(deletedAt) AS oldestAt FROM tombstones INDEXED BY tombstonesPendingChanges
-  WHERE syncState <> 'clean' AND tableName IN ${JSON_LIST}`,
-  ...USER_TABLE_NAMES.map(
-    tableName => `SELECT count(*), min(updatedAt) FROM ${tableName}
+/** Returns one row per table with `aggregate` of the timestamps of its pending changes. */
+function buildPendingChangeSql(aggregate: 'count' | 'min'): string {
+  // `syncState <> 'clean'` selects the partial index of each table.
+  return USER_TABLE_NAMES.flatMap(tableName => [
+    `SELECT ${aggregate}(updatedAt) AS value FROM ${tableName}
     WHERE syncState <> 'clean' AND ${tableName === 'journalEntries' ? IS_ENTRY_PENDING : 'true'}`,
-  ),
-];
+    `SELECT ${aggregate}(deletedAt) FROM tombstones INDEXED BY tombstonesPendingChanges
+    WHERE syncState <> 'clean' AND tableName = '${tableName}'`,
+  ]).join(' UNION ALL ');
+}
 
 const ROW_COUNT_COLUMNS = ARCHIVED_TABLE_NAMES.map(
   name => `(SELECT count(*) FROM ${name}) AS ${name}`,
@@ -41,12 +41,19 @@ export function createBackupQueries(executor: SqlExecutor) {
     ...createBackupHistoryQueries(executor),
     ...createBackupReferenceQueries(executor),
 
-    getPendingChanges: () =>
-      executor.selectFirst(
-        `SELECT sum(rowCount) AS pendingChangeCount, min(oldestAt) AS oldestPendingAt
-        FROM (${PENDING_CHANGE_SELECTS.join(' UNION ALL ')})`,
-        [JSON.stringify(USER_TABLE_NAMES)],
-      ) as Promise<PendingChanges>,
+    async countPendingChanges(): Promise<number> {
+      const row = await executor.selectFirst<{changeCount: number}>(
+        `SELECT sum(value) AS changeCount FROM (${buildPendingChangeSql('count')})`,
+      );
+      return row?.changeCount ?? 0;
+    },
+
+    async findOldestPendingTimestamp(): Promise<Timestamp | null> {
+      const row = await executor.selectFirst<{oldestAt: Timestamp | null}>(
+        `SELECT min(value) AS oldestAt FROM (${buildPendingChangeSql('min')})`,
+      );
+      return row?.oldestAt ?? null;
+    },
 
     countRows: () =>
       executor.selectFirst(`SELECT ${ROW_COUNT_COLUMNS.join(', ')}`) as Promise<RowCounts>,

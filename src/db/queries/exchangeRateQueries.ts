@@ -5,6 +5,8 @@ import type {SqlExecutor} from '../connection';
 import {exchangeRateTable} from '../tables/exchangeRateTable';
 import {createEntityQueries} from './entityQueries';
 
+const RECENT_EXPENSE_COUNT = 1000;
+
 export function createExchangeRateQueries(executor: SqlExecutor) {
   return {
     ...createEntityQueries(executor, exchangeRateTable),
@@ -16,9 +18,13 @@ export function createExchangeRateQueries(executor: SqlExecutor) {
       return JSON.parse(row?.rates ?? '{}');
     },
 
+    /** Returns the currencies of the bills, and of the recent and the unconverted expenses. */
     async listUsedCurrencies(): Promise<CurrencyCode[]> {
       const rows = await executor.selectAll<{currency: CurrencyCode}>(
-        'SELECT currency FROM expenses UNION SELECT currency FROM bills',
+        `SELECT currency FROM (SELECT currency FROM expenses ORDER BY localDate DESC LIMIT ?)
+        UNION SELECT currency FROM expenses WHERE homeAmount IS NULL
+        UNION SELECT currency FROM bills`,
+        [RECENT_EXPENSE_COUNT],
       );
       return rows.map(row => row.currency);
     },

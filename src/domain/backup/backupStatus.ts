@@ -6,7 +6,7 @@ import type {RowCounts} from './archivedTables';
 const SUGGESTION_DELAY_DAYS = 14;
 
 /** The edits and deletions made since the last full backup. */
-export interface PendingChanges {
+interface PendingChanges {
   pendingChangeCount: number;
   oldestPendingAt: Timestamp | null;
 }

@@ -2,7 +2,7 @@ import type {DecimalString} from '@domain/types';
 import Decimal from 'decimal.js';
 
 export const TREND_PAYMENT_COUNT = 6;
-export const MIN_TREND_PAYMENT_COUNT = 3;
+const MIN_TREND_PAYMENT_COUNT = 3;
 const TREND_THRESHOLD = 0.03;
 
 export type TrendDirection = 'rising' | 'falling' | 'flat';

@@ -7,7 +7,7 @@ import {normalizeNumberInput, parseUnsignedNumber} from './numberInput';
 
 export const MAX_AMOUNT = new Decimal('1e9');
 
-export type AmountErrorCode =
+type AmountErrorCode =
   'amountRequired' | 'amountInvalid' | 'amountNotPositive' | 'amountTooLarge' | 'amountTooPrecise';
 
 type AmountParseResult =

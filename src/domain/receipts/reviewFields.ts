@@ -5,7 +5,7 @@ import Decimal from 'decimal.js';
 import type {MerchantName} from './merchantName';
 import type {ReviewField} from './receiptReview';
 
-const MIN_CLEAR_CONFIDENCE = 0.5;
+export const MIN_CLEAR_CONFIDENCE = 0.5;
 
 export function buildReviewField<Value>(
   value: Value | null,

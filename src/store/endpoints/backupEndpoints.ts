@@ -1,19 +1,19 @@
 import {exportBackup} from '@useCases/backup/exportBackup';
 import {importBackup, previewBackup} from '@useCases/backup/importBackup';
-import {loadBackupOverview, loadBackupStatus} from '@useCases/backup/loadBackupStatus';
+import {findOldestPendingTimestamp, loadBackupOverview} from '@useCases/backup/loadBackupStatus';
 
 import {ALL_TAGS, api, createQueryFn} from '../api';
 
 export const {
-  useLoadBackupStatusQuery,
+  useFindOldestPendingTimestampQuery,
   useLoadBackupOverviewQuery,
   useExportBackupMutation,
   usePreviewBackupMutation,
   useImportBackupMutation,
 } = api.injectEndpoints({
   endpoints: build => ({
-    loadBackupStatus: build.query({
-      queryFn: createQueryFn(loadBackupStatus),
+    findOldestPendingTimestamp: build.query({
+      queryFn: createQueryFn(findOldestPendingTimestamp),
       providesTags: ALL_TAGS,
     }),
     loadBackupOverview: build.query({

@@ -93,7 +93,7 @@ describe('pending changes', () => {
   });
 
   it('are counted without a table scan', async () => {
-    await services.repository.backup.getPendingChanges();
+    await services.repository.backup.countPendingChanges();
     const {sql, parameters} = services.database.statements.at(-1);
 
     const plan = await services.database.driver.execute(`EXPLAIN QUERY PLAN ${sql}`, parameters);

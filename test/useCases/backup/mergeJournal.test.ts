@@ -1,3 +1,4 @@
+import {loadBackupStatus} from '@useCases/backup/loadBackupStatus';
 import {acknowledgeJournalConflict, deleteJournalEntry} from '@useCases/journal/editJournalEntry';
 
 import {
@@ -96,11 +97,11 @@ describe('two entries for one date', () => {
 
   it('are one pending change until the next backup', async () => {
     await importSecondIntoFirst();
-    const changesAfterMerge = await first.repository.backup.getPendingChanges();
+    const changesAfterMerge = await loadBackupStatus(first);
 
     await exportArchive(first);
 
-    expect([changesAfterMerge, await first.repository.backup.getPendingChanges()]).toMatchObject([
+    expect([changesAfterMerge, await loadBackupStatus(first)]).toMatchObject([
       {pendingChangeCount: 1},
       {pendingChangeCount: 0},
     ]);

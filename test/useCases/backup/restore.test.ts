@@ -1,5 +1,6 @@
 import {readFileSync} from 'node:fs';
 
+import {loadBackupStatus} from '@useCases/backup/loadBackupStatus';
 import {changeHomeCurrency} from '@useCases/settings/changeHomeCurrency';
 
 import {seedScenario} from '../../../dev/scenarios';
@@ -139,7 +140,7 @@ describe('an import into a journal with records', () => {
 
     await importArchive(target, await exportArchive(source));
 
-    expect(await target.repository.backup.getPendingChanges()).toMatchObject({
+    expect(await loadBackupStatus(target)).toMatchObject({
       pendingChangeCount: 2,
     });
   });

@@ -5,7 +5,7 @@ import {faBoxArchive} from '@fortawesome/free-solid-svg-icons/faBoxArchive';
 import {useToday} from '@hooks/useDeviceState';
 import {useFormatter} from '@i18n/FormatterProvider';
 import {useNavigation} from '@react-navigation/native';
-import {useLoadBackupStatusQuery} from '@store/endpoints/backupEndpoints';
+import {useFindOldestPendingTimestampQuery} from '@store/endpoints/backupEndpoints';
 import {useTranslation} from 'react-i18next';
 
 /** The journal is left out of the phone's own backups, so Today suggests one. */
@@ -14,11 +14,11 @@ export function BackupSuggestion() {
   const {formatRecentDate} = useFormatter();
   const navigation = useNavigation();
   const today = useToday();
-  const {data: status} = useLoadBackupStatusQuery();
-  if (!status?.oldestPendingAt) {
+  const {data: oldestPendingAt} = useFindOldestPendingTimestampQuery();
+  if (!oldestPendingAt) {
     return null;
   }
-  const oldestPendingDate = toCalendarDate(new Date(status.oldestPendingAt));
+  const oldestPendingDate = toCalendarDate(new Date(oldestPendingAt));
   if (!isBackupSuggested(oldestPendingDate, today)) {
     return null;
   }
@@ -26,7 +26,6 @@ export function BackupSuggestion() {
     <Callout
       icon={faBoxArchive}
       message={t('backup.suggestion.message', {
-        count: status.pendingChangeCount,
         date: formatRecentDate(oldestPendingDate, 'dayMonth'),
       })}
       action={{
