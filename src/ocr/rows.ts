@@ -46,7 +46,7 @@ function groupIntoRows(fragments: SlopedFragment[]): SlopedFragment[][] {
         .map(second => ({first, second, offset: getVerticalOffset(first, second)})),
     )
     .filter(({offset}) => offset <= MAX_VERTICAL_OFFSET)
-    .sort((a, b) => a.offset - b.offset);
+    .sort((first, second) => first.offset - second.offset);
 
   for (const {first, second} of alignedPairs) {
     const firstRow = rowByFragment.get(first) ?? [];
@@ -84,10 +84,10 @@ export function joinIntoLines(fragments: TextFragment[], textAngle: number): str
   return groupIntoRows(
     uprightFragments.map(fragment => ({...fragment, slope: estimateSlope(fragment, printedBoxes)})),
   )
-    .sort((a, b) => getRowY(a) - getRowY(b))
+    .sort((first, second) => getRowY(first) - getRowY(second))
     .map(row =>
       row
-        .sort((a, b) => a.x - b.x)
+        .sort((first, second) => first.x - second.x)
         .map(({text}) => text)
         .join(' '),
     );

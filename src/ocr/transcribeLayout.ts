@@ -42,7 +42,7 @@ export async function transcribeLayout(
   reader: ImageReader,
   {boxes, angle}: TextLayout,
 ): Promise<TranscribedLayout> {
-  const remainingBoxes = [...boxes].sort((a, b) => b.width - a.width);
+  const remainingBoxes = [...boxes].sort((first, second) => second.width - first.width);
   // The widest fifth often holds rows of dashes or asterisks, which read the same both ways.
   const samples = remainingBoxes.splice(Math.floor(boxes.length / 5), ORIENTATION_SAMPLE_COUNT);
 

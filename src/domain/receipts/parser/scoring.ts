@@ -27,7 +27,7 @@ export function rankCandidates<Candidate>(
       .reduce((score, rule) => score + rule.weight, 0);
   return candidates
     .map(candidate => ({...candidate, score: calculateScore(candidate)}))
-    .sort((a, b) => b.score - a.score);
+    .sort((first, second) => second.score - first.score);
 }
 
 /** Scales `score` so that `sufficientScore` gives 0.5, the lowest confidence that is not flagged. */

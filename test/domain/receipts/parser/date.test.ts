@@ -66,12 +66,17 @@ describe('choice of the date', () => {
 });
 
 describe('date confidence', () => {
-  it.each([['a well-formed date', ['2024-03-02']]])('is at least 0.5 for %s', (_title, lines) => {
+  it.each([
+    ['a well-formed date', ['2024-03-02']],
+    ['a day above 12', ['03/25/2024']],
+    ['a recent date that could be swapped', ['06/05/2024']],
+  ])('is at least 0.5 for %s', (_title, lines) => {
     expect(parseLines(lines).confidence.date).toBeGreaterThanOrEqual(0.5);
   });
 
   it.each([
     ['a repaired date', ['03702/2024']],
+    ['an older date that could be swapped', ['01/02/24']],
     ['a future date', ['2031-03-02']],
     ['a date against the order of the locale', ['11/03/2024']],
   ])('is below 0.5 for %s', (_title, lines) => {

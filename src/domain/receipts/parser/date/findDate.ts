@@ -16,6 +16,9 @@ const SUFFICIENT_SCORE = 4;
 /** A receipt from another time zone can be dated tomorrow. */
 const MAX_DAYS_AHEAD = 1;
 const MAX_AGE_DAYS = 20 * 365;
+/** Most receipts are scanned within days, so a date this recent confirms the order of the locale. */
+const RECENT_DAY_COUNT = 14;
+const SWAPPABLE_DATE_CONFIDENCE = 0.45;
 const TIME_OF_DAY = /\d:[0-5]\d/;
 
 interface DateCandidate {
@@ -66,6 +69,16 @@ function detectDateOrder(matches: DateMatch[], languageTag: string): DateOrder {
   return counterexample?.orders[0] ?? localeOrder;
 }
 
+/** Returns true when `best` with day and month swapped is also a past date, and nothing rules it out. */
+function isSwappable(best: DateCandidate, candidates: DateCandidate[]): boolean {
+  const isOrderProven = candidates.some(({match}) => getUnambiguousOrder(match) !== null);
+  const hasSwappedReading = candidates.some(
+    ({match, order, date, ageDays}) =>
+      match === best.match && order !== 'yearFirst' && date !== best.date && ageDays >= 0,
+  );
+  return hasSwappedReading && !isOrderProven && best.ageDays > RECENT_DAY_COUNT;
+}
+
 /** Returns the day of the sale; among equally likely dates, the first. `lines` are normalised. */
 export function findDate(
   lines: string[],
@@ -90,7 +103,12 @@ export function findDate(
     ageDays: countDaysBetween(reading.date, today),
   }));
   const [best] = rankCandidates(candidates, DATE_RULES);
-  return best
-    ? {value: best.date, confidence: convertToConfidence(best.score, SUFFICIENT_SCORE)}
-    : MISSING_FIELD;
+  if (!best) {
+    return MISSING_FIELD;
+  }
+  const maxConfidence = isSwappable(best, candidates) ? SWAPPABLE_DATE_CONFIDENCE : 1;
+  return {
+    value: best.date,
+    confidence: Math.min(convertToConfidence(best.score, SUFFICIENT_SCORE), maxConfidence),
+  };
 }

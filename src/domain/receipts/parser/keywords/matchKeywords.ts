@@ -48,7 +48,7 @@ const patternCache = new Map<KeywordKind, RegExp>();
 function getKeywordPattern(kind: KeywordKind): RegExp {
   let pattern = patternCache.get(kind);
   if (pattern === undefined) {
-    const longestFirst = listKeywords(kind).sort((a, b) => b.length - a.length);
+    const longestFirst = listKeywords(kind).sort((first, second) => second.length - first.length);
     pattern = new RegExp(longestFirst.map(buildKeywordPattern).join('|'), 'gi');
     patternCache.set(kind, pattern);
   }

@@ -100,7 +100,7 @@ export function findTotal(lines: string[], languageTag: string): ParsedField<Dec
   const printedAmounts = rows.filter(({role}) => role !== 'informational').map(row => row.amount);
   const candidates = [...new Set([...printedAmounts, ...checks.netPayments])]
     .filter(amount => amount > 0)
-    .sort((a, b) => b - a)
+    .sort((first, second) => second - first)
     .map(amount => ({
       amount,
       ownRows: rows.filter(row => row.amount === amount),
