@@ -7,6 +7,26 @@ export const JSON_LIST = '(SELECT value FROM json_each(?))';
 export const LATER_TIMESTAMP =
   "max(?, strftime('%Y-%m-%dT%H:%M:%fZ', updatedAt, '+0.001 seconds'))";
 
+/** The assignments that mark a row as edited at the bound timestamp. A `conflict` state remains. */
+export const EDIT_STAMP = `updatedAt = ${LATER_TIMESTAMP},
+  syncState = iif(syncState = 'clean', 'pending', syncState)`;
+
+/** The id of the journal entry on the date of a row of `expenses`, or null. */
+export const DAY_JOURNAL_ENTRY_ID =
+  '(SELECT id FROM journalEntries WHERE date = expenses.localDate)';
+
+/** True for a row whose `moodEntryId` refers to no row of `moodEntries`. */
+export const HAS_ORPHAN_MOOD_LINK =
+  'moodEntryId IS NOT NULL AND moodEntryId NOT IN (SELECT id FROM moodEntries)';
+
+export const LATEST_MOOD_FIRST = 'ORDER BY createdAt DESC, id DESC';
+
+/** Returns the subquery for `column` of the latest mood entry on the date `dateExpression`. */
+export function buildLatestMoodSql(column: 'id' | 'mood', dateExpression: string): string {
+  return `(SELECT ${column} FROM moodEntries WHERE moodEntries.date = ${dateExpression}
+    ${LATEST_MOOD_FIRST} LIMIT 1)`;
+}
+
 /** Returns the digits of `amount` × 1000. SQLite stores the text as an exact integer. */
 export function toThousandths(amount: DecimalString): string {
   const [integerDigits, fractionDigits = ''] = amount.split('.');

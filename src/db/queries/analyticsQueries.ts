@@ -4,7 +4,8 @@ import {DAY_PERIODS, type DayPeriodName} from '@domain/insights/periods';
 import type {CalendarDate, CalendarMonth, DateRange, Mood, SpendingTotal} from '@domain/types';
 
 import type {SqlExecutor} from '../connection';
-import {buildDecimalSql} from '../sqlFragments';
+import {selectColumn} from '../selectColumn';
+import {buildDecimalSql, buildLatestMoodSql} from '../sqlFragments';
 import {buildExpenseCondition} from './expenseFilterSql';
 import {createMoodDayQueries, TRACKED_DAY_CLAUSES} from './moodDayQueries';
 
@@ -56,8 +57,7 @@ export function createAnalyticsQueries(executor: SqlExecutor) {
         `SELECT days.value AS date, ${buildDecimalSql('sum(homeThousandths)')} AS total,
           count(localDate) AS expenseCount,
           count(localDate) - count(homeThousandths) AS unconvertedCount,
-          (SELECT mood FROM moodEntries WHERE moodEntries.date = days.value
-            ORDER BY createdAt DESC, id DESC LIMIT 1) AS mood,
+          ${buildLatestMoodSql('mood', 'days.value')} AS mood,
           (SELECT categoryId FROM expenses WHERE localDate = days.value AND billDueDate IS NULL
             GROUP BY categoryId ORDER BY sum(homeThousandths) DESC, categoryId LIMIT 1) AS mainCategoryId
         FROM json_each(?) AS days
@@ -67,18 +67,19 @@ export function createAnalyticsQueries(executor: SqlExecutor) {
       ),
 
     /** Returns the dates in `range` that have journal text, ordered by spending without bills. */
-    async listJournalDatesBySpending(
+    listJournalDatesBySpending(
       {startDate, endDate}: DateRange,
       sortOrder: 'ASC' | 'DESC',
       rowCount: number,
     ): Promise<CalendarDate[]> {
-      const rows = await executor.selectAll<{date: CalendarDate}>(
+      return selectColumn(
+        executor,
+        'date',
         `SELECT date FROM journalEntries AS days ${TRACKED_DAY_CLAUSES}
           AND searchText <> '' AND ifnull(unconvertedCount, 0) = 0
         ORDER BY ifnull(nonBillThousandths, 0) ${sortOrder}, date DESC LIMIT ?`,
         [startDate, endDate, rowCount],
       );
-      return rows.map(row => row.date);
     },
   };
 }

@@ -3,7 +3,7 @@ import type {Timestamp} from '@domain/types';
 
 import type {SqlExecutor} from '../connection';
 
-/** The queries on what a journal records about its past: tombstones and journal versions. */
+/** The queries on `tombstones` and `journalVersions`, which a merge uses to resolve deletions. */
 export function createBackupHistoryQueries(executor: SqlExecutor) {
   return {
     listTombstones: () =>

@@ -8,6 +8,7 @@ import {
 import type {Entity, Timestamp} from '@domain/types';
 
 import type {SqlExecutor} from '../connection';
+import {selectColumn} from '../selectColumn';
 import {JSON_LIST} from '../sqlFragments';
 import {ENTITY_TABLES} from './backupEntityTables';
 import {createBackupHistoryQueries} from './backupHistoryQueries';
@@ -82,8 +83,8 @@ export function createBackupQueries(executor: SqlExecutor) {
       ),
 
     async listReceiptIds(): Promise<Set<string>> {
-      const rows = await executor.selectAll<{id: string}>('SELECT id FROM receipts');
-      return new Set(rows.map(row => row.id));
+      const selectedIds = await selectColumn(executor, 'id', 'SELECT id FROM receipts');
+      return new Set(selectedIds);
     },
 
     /** Leaves a row pending when it has been edited since `versions` were read. */

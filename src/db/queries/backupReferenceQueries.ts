@@ -3,7 +3,13 @@ import type {EntityTableName} from '@domain/backup/archivedTables';
 import {EPOCH_TIMESTAMP} from '@domain/entity';
 
 import type {SqlExecutor} from '../connection';
-import {LATER_TIMESTAMP} from '../sqlFragments';
+import {selectColumn} from '../selectColumn';
+import {
+  buildLatestMoodSql,
+  DAY_JOURNAL_ENTRY_ID,
+  HAS_ORPHAN_MOOD_LINK,
+  LATER_TIMESTAMP,
+} from '../sqlFragments';
 
 /** The tables whose rows a merge keeps while they are in use, with the ids that are. */
 const USED_ID_SELECTS: Partial<Record<EntityTableName, string>> = {
@@ -12,12 +18,6 @@ const USED_ID_SELECTS: Partial<Record<EntityTableName, string>> = {
   payWithSources: 'SELECT payWithId FROM expenses',
   receipts: 'SELECT receiptId FROM expenses WHERE receiptId IS NOT NULL',
 };
-
-function buildLatestMoodSql(dateColumn: string): string {
-  return `(SELECT id FROM moodEntries WHERE date = ${dateColumn} ORDER BY createdAt DESC, id DESC)`;
-}
-
-const JOURNAL_ENTRY_OF_DAY = '(SELECT id FROM journalEntries WHERE date = localDate)';
 
 /**
  * The queries that keep references valid in a merge. A corrected choice of the user advances
@@ -31,11 +31,13 @@ export function createBackupReferenceQueries(executor: SqlExecutor) {
       if (!usedIdSelect || ids.length === 0) {
         return new Set();
       }
-      const rows = await executor.selectAll<{value: string}>(
+      const selectedIds = await selectColumn(
+        executor,
+        'value',
         `SELECT value FROM json_each(?) WHERE value IN (${usedIdSelect})`,
         [JSON.stringify(ids)],
       );
-      return new Set(rows.map(row => row.value));
+      return new Set(selectedIds);
     },
 
     async replaceMissingCategories(): Promise<void> {
@@ -52,15 +54,15 @@ export function createBackupReferenceQueries(executor: SqlExecutor) {
     async relinkDays(): Promise<void> {
       await executor.execute(
         `UPDATE expenses
-        SET moodEntryId = ${buildLatestMoodSql('localDate')}, updatedAt = ${LATER_TIMESTAMP}
-        WHERE moodEntryId IS NOT NULL AND moodEntryId NOT IN (SELECT id FROM moodEntries)`,
+        SET moodEntryId = ${buildLatestMoodSql('id', 'localDate')}, updatedAt = ${LATER_TIMESTAMP}
+        WHERE ${HAS_ORPHAN_MOOD_LINK}`,
         [EPOCH_TIMESTAMP],
       );
       await executor.execute(
-        `UPDATE expenses SET journalEntryId = ${JOURNAL_ENTRY_OF_DAY}
-        WHERE NOT isJournalUnlinked AND journalEntryId IS NOT ${JOURNAL_ENTRY_OF_DAY}`,
+        `UPDATE expenses SET journalEntryId = ${DAY_JOURNAL_ENTRY_ID}
+        WHERE NOT isJournalUnlinked AND journalEntryId IS NOT ${DAY_JOURNAL_ENTRY_ID}`,
       );
-      const latestMood = buildLatestMoodSql('journalEntries.date');
+      const latestMood = buildLatestMoodSql('id', 'journalEntries.date');
       await executor.execute(
         `UPDATE journalEntries SET moodEntryId = ${latestMood} WHERE moodEntryId IS NOT ${latestMood}`,
       );

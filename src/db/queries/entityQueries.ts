@@ -3,7 +3,7 @@ import type {Entity} from '@domain/types';
 
 import type {SqlExecutor} from '../connection';
 import type {SqlRow, SqlValue} from '../SqlDriver';
-import {JSON_LIST, LATER_TIMESTAMP} from '../sqlFragments';
+import {EDIT_STAMP, JSON_LIST, LATER_TIMESTAMP} from '../sqlFragments';
 import {type Table, toSqlValue} from '../tables/defineTable';
 
 /** Keeps a statement of the widest table below SQLite's limit of 32,766 parameters. */
@@ -79,8 +79,7 @@ export function createEntityQueries<Row extends Entity>(executor: SqlExecutor, t
       );
       await executor.execute(
         `UPDATE ${table.name}
-        SET ${assignments.join(', ')}, updatedAt = ${LATER_TIMESTAMP},
-          syncState = iif(syncState = 'clean', 'pending', syncState)
+        SET ${assignments.join(', ')}, ${EDIT_STAMP}
         WHERE ${conditions.join(' AND ')}`,
         [...Object.values(changes), now.toISOString(), ...Object.values(criteria)].map(toSqlValue),
       );

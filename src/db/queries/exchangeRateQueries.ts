@@ -2,6 +2,7 @@ import type {RateTable} from '@domain/money/conversion';
 import type {CurrencyCode} from '@domain/types';
 
 import type {SqlExecutor} from '../connection';
+import {selectColumn} from '../selectColumn';
 import {exchangeRateTable} from '../tables/exchangeRateTable';
 import {createEntityQueries} from './entityQueries';
 
@@ -19,14 +20,15 @@ export function createExchangeRateQueries(executor: SqlExecutor) {
     },
 
     /** Returns the currencies of the bills, and of the recent and the unconverted expenses. */
-    async listUsedCurrencies(): Promise<CurrencyCode[]> {
-      const rows = await executor.selectAll<{currency: CurrencyCode}>(
+    listUsedCurrencies(): Promise<CurrencyCode[]> {
+      return selectColumn(
+        executor,
+        'currency',
         `SELECT currency FROM (SELECT currency FROM expenses ORDER BY localDate DESC LIMIT ?)
         UNION SELECT currency FROM expenses WHERE homeAmount IS NULL
         UNION SELECT currency FROM bills`,
         [RECENT_EXPENSE_COUNT],
       );
-      return rows.map(row => row.currency);
     },
   };
 }

@@ -2,6 +2,7 @@ import type {ExpenseCursor, ExpenseFilter, ExpenseSummary} from '@domain/expense
 import type {CalendarDate, CurrencyCode} from '@domain/types';
 
 import type {SqlExecutor} from '../connection';
+import {selectColumn} from '../selectColumn';
 import {expenseTable} from '../tables/expenseTable';
 import {createEntityQueries} from './entityQueries';
 import {buildExpenseCondition, EXPENSE_MOOD} from './expenseFilterSql';
@@ -11,11 +12,6 @@ const SELECT_SUMMARIES = `SELECT id, localDate, occurredAt, localTime, amount, c
 const NEWEST_FIRST = 'ORDER BY localDate DESC, occurredAt DESC, id DESC';
 
 export function createExpenseQueries(executor: SqlExecutor) {
-  async function selectIds(sql: string, parameters: string[]): Promise<string[]> {
-    const rows = await executor.selectAll<{id: string}>(sql, parameters);
-    return rows.map(row => row.id);
-  }
-
   return {
     ...createEntityQueries(executor, expenseTable),
 
@@ -36,11 +32,18 @@ export function createExpenseQueries(executor: SqlExecutor) {
     },
 
     listJournalUnlinkedIds: (date: CalendarDate) =>
-      selectIds('SELECT id FROM expenses WHERE localDate = ? AND isJournalUnlinked', [date]),
+      selectColumn(
+        executor,
+        'id',
+        'SELECT id FROM expenses WHERE localDate = ? AND isJournalUnlinked',
+        [date],
+      ),
 
     /** Returns the ids of the expenses that have no amount in `homeCurrency`. */
     listIdsToConvert: (homeCurrency: CurrencyCode) =>
-      selectIds(
+      selectColumn(
+        executor,
+        'id',
         // Two ranges use the index; `<>` would scan the table.
         `SELECT id FROM expenses WHERE homeCurrency < ?
         UNION ALL SELECT id FROM expenses WHERE homeCurrency > ?

@@ -1,6 +1,7 @@
 import type {CalendarMonth} from '@domain/types';
 
 import type {SqlExecutor} from '../connection';
+import {selectColumn} from '../selectColumn';
 import {householdProfileTable} from '../tables/householdProfileTable';
 import {householdSummaryTable} from '../tables/householdSummaryTable';
 import {createEntityQueries, selectRows} from './entityQueries';
@@ -16,12 +17,13 @@ export function createHouseholdQueries(executor: SqlExecutor) {
       ]),
 
     /** Returns the months that have a received summary, latest first. */
-    async listReceivedMonths(): Promise<CalendarMonth[]> {
-      const rows = await executor.selectAll<{month: CalendarMonth}>(
+    listReceivedMonths(): Promise<CalendarMonth[]> {
+      return selectColumn(
+        executor,
+        'month',
         `SELECT DISTINCT month FROM householdSummaries
         WHERE direction = 'received' ORDER BY month DESC`,
       );
-      return rows.map(row => row.month);
     },
   };
 }

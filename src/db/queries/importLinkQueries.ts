@@ -1,29 +1,26 @@
 import type {CalendarDate} from '@domain/types';
 
 import type {SqlExecutor} from '../connection';
-import {JSON_LIST, LATER_TIMESTAMP} from '../sqlFragments';
-
-const EDIT_STAMP = `updatedAt = ${LATER_TIMESTAMP},
-  syncState = iif(syncState = 'clean', 'pending', syncState)`;
-const DAY_JOURNAL_ENTRY_ID = '(SELECT id FROM journalEntries WHERE date = expenses.localDate)';
-
-function buildLatestMoodIdSql(dateColumn: string): string {
-  return `(SELECT id FROM moodEntries WHERE date = ${dateColumn}
-    ORDER BY createdAt DESC, id DESC LIMIT 1)`;
-}
+import {
+  buildLatestMoodSql,
+  DAY_JOURNAL_ENTRY_ID,
+  EDIT_STAMP,
+  HAS_ORPHAN_MOOD_LINK,
+  JSON_LIST,
+} from '../sqlFragments';
 
 /** Sets the links between the expenses, moods and journal entries of many days at once. */
 export function createImportLinkQueries(executor: SqlExecutor) {
   async function linkLatestMoods(expenseCondition: string, dates: CalendarDate[], now: Date) {
     const parameters = [now.toISOString(), JSON.stringify(dates)];
     await executor.execute(
-      `UPDATE expenses SET moodEntryId = ${buildLatestMoodIdSql('localDate')}, ${EDIT_STAMP}
+      `UPDATE expenses SET moodEntryId = ${buildLatestMoodSql('id', 'localDate')}, ${EDIT_STAMP}
       WHERE localDate IN ${JSON_LIST} AND ${expenseCondition}`,
       parameters,
     );
     await executor.execute(
       `UPDATE journalEntries
-      SET moodEntryId = ${buildLatestMoodIdSql('journalEntries.date')}, ${EDIT_STAMP}
+      SET moodEntryId = ${buildLatestMoodSql('id', 'journalEntries.date')}, ${EDIT_STAMP}
       WHERE date IN ${JSON_LIST}`,
       parameters,
     );
@@ -36,13 +33,9 @@ export function createImportLinkQueries(executor: SqlExecutor) {
 
     /** Moves the links to deleted moods to the latest remaining mood of each day, or to none. */
     unlinkDeletedMoods: (dates: CalendarDate[], now: Date) =>
-      linkLatestMoods(
-        'moodEntryId IS NOT NULL AND moodEntryId NOT IN (SELECT id FROM moodEntries)',
-        dates,
-        now,
-      ),
+      linkLatestMoods(HAS_ORPHAN_MOOD_LINK, dates, now),
 
-    /** Links the expenses of each day to its journal entry, or to none. Unlinked ones stay so. */
+    /** Links the expenses of each day to its journal entry, or to none. It skips unlinked ones. */
     linkJournalEntries: (dates: CalendarDate[], now: Date) =>
       executor.execute(
         `UPDATE expenses SET journalEntryId = ${DAY_JOURNAL_ENTRY_ID}, ${EDIT_STAMP}

@@ -2,6 +2,7 @@ import type {ImportedTableName, LabelTableName} from '@domain/csvImport/importHi
 import type {CalendarDate} from '@domain/types';
 
 import type {SqlExecutor} from '../connection';
+import {selectColumn} from '../selectColumn';
 import {JSON_LIST} from '../sqlFragments';
 import {csvImportBatchTable} from '../tables/csvImportBatchTable';
 import {csvImportTable} from '../tables/csvImportTable';
@@ -20,8 +21,8 @@ const SELECT_REFERENCED_IDS = {
 
 export function createImportQueries(executor: SqlExecutor) {
   async function selectIdSet(sql: string, parameters?: string[]): Promise<Set<string>> {
-    const rows = await executor.selectAll<{id: string}>(sql, parameters);
-    return new Set(rows.map(row => row.id));
+    const selectedIds = await selectColumn(executor, 'id', sql, parameters);
+    return new Set(selectedIds);
   }
 
   return {

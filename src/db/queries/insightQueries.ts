@@ -2,6 +2,7 @@ import {EPOCH_TIMESTAMP} from '@domain/entity';
 import type {Insight} from '@domain/insights/insight';
 
 import type {SqlExecutor} from '../connection';
+import {selectColumn} from '../selectColumn';
 import {JSON_LIST} from '../sqlFragments';
 import {insightTable} from '../tables/insightTable';
 import {createEntityQueries} from './entityQueries';
@@ -17,12 +18,13 @@ export function createInsightQueries(executor: SqlExecutor) {
         ORDER BY createdAt DESC, rowid`,
       ),
 
-    async listVisibleIdsExcept(ids: readonly string[]): Promise<string[]> {
-      const rows = await executor.selectAll<{id: string}>(
+    listVisibleIdsExcept(ids: readonly string[]): Promise<string[]> {
+      return selectColumn(
+        executor,
+        'id',
         `SELECT id FROM insights WHERE evidence IS NOT NULL AND id NOT IN ${JSON_LIST}`,
         [JSON.stringify(ids)],
       );
-      return rows.map(row => row.id);
     },
 
     async countUnread(): Promise<number> {

@@ -1,15 +1,14 @@
 import type {CalendarDate, DateRange, MoodEntry} from '@domain/types';
 
 import type {SqlExecutor} from '../connection';
+import {buildLatestMoodSql, LATEST_MOOD_FIRST} from '../sqlFragments';
 import {moodEntryTable} from '../tables/moodEntryTable';
 import {createEntityQueries, selectRows} from './entityQueries';
-
-const LATEST_FIRST = 'ORDER BY createdAt DESC, id DESC';
 
 export function createMoodQueries(executor: SqlExecutor) {
   /** Returns the entries of `date`, latest first. */
   function listByDate(date: CalendarDate): Promise<MoodEntry[]> {
-    return selectRows(executor, moodEntryTable, `WHERE date = ? ${LATEST_FIRST}`, [date]);
+    return selectRows(executor, moodEntryTable, `WHERE date = ? ${LATEST_MOOD_FIRST}`, [date]);
   }
 
   return {
@@ -25,7 +24,7 @@ export function createMoodQueries(executor: SqlExecutor) {
     listDailyMoods: ({startDate, endDate}: DateRange) =>
       executor.selectAll<Pick<MoodEntry, 'date' | 'mood'>>(
         `SELECT date,
-          (SELECT mood FROM moodEntries WHERE date = days.date ${LATEST_FIRST} LIMIT 1) AS mood
+          ${buildLatestMoodSql('mood', 'days.date')} AS mood
         FROM moodEntries AS days WHERE date BETWEEN ? AND ? GROUP BY date`,
         [startDate, endDate],
       ),

@@ -2,6 +2,7 @@ import type {MerchantExpense} from '@domain/receipts/receiptReview';
 import {normalizeText} from '@domain/text';
 
 import type {SqlExecutor} from '../connection';
+import {selectColumn} from '../selectColumn';
 import {receiptTable} from '../tables/receiptTable';
 import {createEntityQueries} from './entityQueries';
 
@@ -25,12 +26,13 @@ export function createReceiptQueries(executor: SqlExecutor) {
       ),
 
     /** Returns those of `fileNames` that are the photo of no receipt. */
-    async filterUnreferencedPhotos(fileNames: readonly string[]): Promise<string[]> {
-      const rows = await executor.selectAll<{fileName: string}>(
+    filterUnreferencedPhotos(fileNames: readonly string[]): Promise<string[]> {
+      return selectColumn(
+        executor,
+        'fileName',
         'SELECT value AS fileName FROM json_each(?) EXCEPT SELECT imageUri FROM receipts',
         [JSON.stringify(fileNames)],
       );
-      return rows.map(row => row.fileName);
     },
   };
 }
