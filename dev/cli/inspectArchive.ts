@@ -1,12 +1,9 @@
-import {mkdtemp, rm} from 'node:fs/promises';
-import {tmpdir} from 'node:os';
-import path from 'node:path';
 import {parseArgs} from 'node:util';
 
 import {importBackup} from '@useCases/backup/importBackup';
 
 import {createImportRequest} from '../node/createImportRequest';
-import {createNodeServices} from '../node/createNodeServices';
+import {runWithTemporaryServices} from '../node/temporaryDirectory';
 
 const USAGE = 'Usage: npm run --silent inspect:archive -- FILE';
 
@@ -16,17 +13,12 @@ async function inspectArchive(): Promise<void> {
     throw new Error(USAGE);
   }
   const request = await createImportRequest(filePath);
-  const dataDirectory = await mkdtemp(path.join(tmpdir(), 'spentiment-archive-'));
-  const services = await createNodeServices(dataDirectory);
-  try {
+  await runWithTemporaryServices(async services => {
     await importBackup(services, request);
     const rowCounts = await services.repository.backup.countRows();
     const photoFileNames = await services.fileStorage.listPhotoFileNames();
     console.log(JSON.stringify({...rowCounts, photos: photoFileNames.length}, null, 2));
-  } finally {
-    await services.repository.close();
-    await rm(dataDirectory, {recursive: true});
-  }
+  });
 }
 
 inspectArchive().catch((error: Error) => {

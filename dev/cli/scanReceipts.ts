@@ -4,7 +4,7 @@ import {scanReceiptFile} from '../node/scanReceiptFile';
 
 const USAGE = 'Usage: npm run --silent scan:receipts -- [--locale en-US] FILE...';
 
-async function main(): Promise<void> {
+async function scanReceipts(): Promise<void> {
   const {values, positionals: files} = parseArgs({
     options: {locale: {type: 'string', default: 'en-US'}},
     allowPositionals: true,
@@ -17,7 +17,7 @@ async function main(): Promise<void> {
   }
 }
 
-main().catch((error: unknown) => {
+scanReceipts().catch((error: unknown) => {
   console.error(`${String(error)}\n${USAGE}`);
   process.exitCode = 2;
 });

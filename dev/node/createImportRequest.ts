@@ -1,4 +1,5 @@
 import {MAX_ARCHIVE_BYTE_COUNT} from '@domain/backup/limits';
+import {ignoreProgress} from '@domain/progress';
 import type {ImportRequest} from '@useCases/backup/importBackup';
 
 import {describeFile} from './nodeFileTransfer';
@@ -8,6 +9,6 @@ export async function createImportRequest(filePath: string): Promise<ImportReque
   return {
     file: await describeFile(filePath, MAX_ARCHIVE_BYTE_COUNT),
     shouldRestoreDeleted: false,
-    reportProgress: async () => {},
+    reportProgress: ignoreProgress,
   };
 }

@@ -6,11 +6,9 @@ export interface OperationContext {
 }
 
 /**
- * One use case with believable input, for a journal that `seedLargeJournal` wrote. It creates what
+ * One use case with realistic input, for a journal that `seedLargeJournal` wrote. It creates what
  * the call needs and returns the call, so the benchmarks and the fault tests can repeat it.
  */
 export type Operation = (context: OperationContext) => OperationCall | Promise<OperationCall>;
 
 type OperationCall = () => Promise<unknown>;
-
-export async function ignoreProgress(): Promise<void> {}

@@ -1,9 +1,10 @@
+import {ignoreProgress} from '@domain/progress';
 import {undoCsvImport} from '@useCases/csv/undoCsvImport';
 import {changeHomeCurrency} from '@useCases/settings/changeHomeCurrency';
 import {deleteAllData} from '@useCases/settings/deleteAllData';
 
 import {importCsvFile} from './importCsvFile';
-import {ignoreProgress, type Operation} from './Operation';
+import type {Operation} from './Operation';
 import {addTextFile} from './operationInputs';
 
 /** The writes that visit every row of the journal or of `csvText`. Run each once on a journal. */

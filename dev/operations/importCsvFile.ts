@@ -1,11 +1,9 @@
 import {createDefaultChoices} from '@domain/csvImport/importPlan';
-import type {ReportProgress} from '@domain/progress';
+import {ignoreProgress, type ReportProgress} from '@domain/progress';
 import type {PickedFile} from '@services/FileTransfer';
 import type {Services} from '@services/Services';
 import {importCsv} from '@useCases/csv/importCsv';
 import {previewCsv} from '@useCases/csv/previewCsv';
-
-import {ignoreProgress} from './Operation';
 
 /** Reads, previews and imports `file` with the default choices, as the import screen does. */
 export async function importCsvFile(

@@ -13,7 +13,7 @@ import {createRandom} from './random';
 const DAY_COUNT = 30;
 const LONG_NAME = 'The Extraordinarily Long-Named International Delicatessen and Tea Room';
 
-/** Writes what strains a layout: long names, 30 categories, 1e9 amounts and a missing rate. */
+/** Writes layout edge cases: long names, 30 categories, 1e9 amounts and a missing rate. */
 export async function seedExtremeJournal(services: Services): Promise<void> {
   const {repository, clock, generateId} = services;
   const random = createRandom(1);

@@ -142,7 +142,7 @@ export async function seedSampleBills(services: Services): Promise<void> {
   }
 }
 
-/** Writes what strains a layout: a long name, 1e9 amounts and a missing rate. */
+/** Writes layout edge cases: a long name, 1e9 amounts and a missing rate. */
 export async function seedExtremeBills(services: Services): Promise<void> {
   for (const bill of EXTREME_BILLS) {
     await writeSampleBill(services, bill);

@@ -4,7 +4,7 @@ import {
   toLocalInstant,
   toTimeOfDay,
 } from '@domain/dates/calendarDate';
-import {type CalendarDate, type Mood, MOODS} from '@domain/types';
+import type {CalendarDate, Mood} from '@domain/types';
 import type {Services} from '@services/Services';
 import {saveExpense} from '@useCases/expenses/saveExpense';
 import {saveJournalText} from '@useCases/journal/editJournalEntry';
@@ -20,12 +20,13 @@ import {
   type PurchaseHabit,
   SAMPLE_SOURCES,
 } from './sampleHabits';
+import {listWeightedMoods} from './weightedMoods';
 
 const SEED = 20_270_121;
 /** A fixed count gives the same sequence of days, and so the same insights, on any start date. */
 const DAY_COUNT = 184;
 const JOURNAL_PROBABILITY = 0.6;
-const WEIGHTED_MOODS = MOODS.flatMap(mood => Array<Mood>(MOOD_WEIGHTS[mood]).fill(mood));
+const WEIGHTED_MOODS = listWeightedMoods(MOOD_WEIGHTS);
 const TODAY_MERCHANTS = ['Corner Café', 'Green Market'];
 /** Added to a recent day, these make it a 30-day high, which gives it an inbox card. */
 const OVERSPEND_MERCHANTS = [

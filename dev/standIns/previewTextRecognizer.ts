@@ -11,7 +11,7 @@ const CANNED_LINES = [
 ];
 
 /**
- * Runs the real model, unless `?recognizer=` is `canned`, `error` or `slow`, which never answers.
+ * Runs the real model, unless `?recognizer=` is `canned`, `error` or `slow`, which never resolves.
  * `?lines=A|B` replaces the canned lines.
  */
 export function createPreviewTextRecognizer(): TextRecognizer {

@@ -27,3 +27,14 @@ export function trimToNull(text: string | null | undefined): string | null {
 export function capitalizeText(text: string): string {
   return text.charAt(0).toUpperCase() + text.slice(1);
 }
+
+/**
+ * Compares by UTF-16 code unit, which orders CalendarDate values chronologically. Unlike
+ * `localeCompare`, it is independent of the locale and makes no native call on Hermes.
+ */
+export function compareText(first: string, second: string): number {
+  if (first === second) {
+    return 0;
+  }
+  return first < second ? -1 : 1;
+}

@@ -2,7 +2,7 @@ import type {Queries} from '@db/repository';
 import type {CurrencyCode} from '@domain/types';
 import type {Services} from '@services/Services';
 
-/** What a write that stores amounts needs inside its transaction. */
+/** What a write needs inside its transaction. */
 export interface WriteContext {
   queries: Queries;
   now: Date;

@@ -1,6 +1,7 @@
 import {createHash} from 'node:crypto';
 
 import {MAX_ARCHIVE_BYTE_COUNT} from '@domain/backup/limits';
+import {ignoreProgress} from '@domain/progress';
 import {createReceiptDraft} from '@domain/receipts/receiptDraft';
 import {exportBackup} from '@useCases/backup/exportBackup';
 import {importBackup, previewBackup} from '@useCases/backup/importBackup';
@@ -10,8 +11,6 @@ import {saveJournalText} from '@useCases/journal/editJournalEntry';
 
 import {generateTestId, TEST_DATE} from './builders';
 import {createTestServices} from './createTestServices';
-
-async function ignoreProgress() {}
 
 let elapsedMs = 0;
 

@@ -1,10 +1,9 @@
 import {createDefaultChoices} from '@domain/csvImport/importPlan';
+import {ignoreProgress} from '@domain/progress';
 import {exportCsv} from '@useCases/csv/exportCsv';
 import {importCsv} from '@useCases/csv/importCsv';
 import {previewCsv} from '@useCases/csv/previewCsv';
 import {undoCsvImport} from '@useCases/csv/undoCsvImport';
-
-async function ignoreProgress() {}
 
 /** Each row is `date,merchant,amount`, optionally followed by `,category,account`. */
 export function buildStatement(...rows) {

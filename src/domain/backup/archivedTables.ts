@@ -36,7 +36,7 @@ export interface EntityRows {
 
 export type EntityTableName = keyof EntityRows;
 
-/** Marks a deleted row, so that an older archive does not bring it back. */
+/** Marks a deleted row, so that an older archive does not restore it. */
 export interface Tombstone {
   tableName: EntityTableName;
   id: string;

@@ -15,12 +15,12 @@ export function isUnusedSubscription(
   lastPaidDate: CalendarDate | null,
   today: CalendarDate,
 ): boolean {
-  const isWithin = (date: CalendarDate | null, dayCount: number) =>
+  const isWithinDays = (date: CalendarDate | null, dayCount: number) =>
     date !== null && countDaysBetween(date, today) <= dayCount;
   return (
     isActiveSubscription(bill) &&
-    isWithin(lastPaidDate, RECENT_PAYMENT_DAY_COUNT) &&
-    !isWithin(bill.lastUsedAt, RECENT_USE_DAY_COUNT)
+    isWithinDays(lastPaidDate, RECENT_PAYMENT_DAY_COUNT) &&
+    !isWithinDays(bill.lastUsedAt, RECENT_USE_DAY_COUNT)
   );
 }
 

@@ -1,6 +1,4 @@
-import type {CsvField, CsvReadOptions} from './types';
-
-type ColumnOverrides = NonNullable<CsvReadOptions['columnMapping']>;
+import type {ColumnOverrides, CsvField} from './types';
 
 /** A file has either one amount column, or one for each direction. */
 const EXCLUDED_FIELDS: Partial<Record<CsvField, ColumnOverrides>> = {

@@ -36,7 +36,7 @@ export function createExpenseIdDeriver({
       exportedIds.add(row.transactionId);
       return row.transactionId;
     }
-    // Notes and categories are often edited between two exports, so they are the last resort.
+    // Notes and categories are often edited between two exports, so they are only a fallback.
     const reference = row.transactionId ?? row.merchant ?? row.note ?? row.categoryName;
     const {localDate, localTime, amount, currency, accountName} = row;
     return deriveId(localDate, [formatName, accountName, localTime, amount, currency, reference]);

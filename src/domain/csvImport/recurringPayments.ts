@@ -27,7 +27,7 @@ interface ReferenceDates {
 }
 
 export const CADENCE_PATTERNS = {
-  // A weekly shop is a habit and not a bill, so its amount must be fixed.
+  // A weekly amount must be fixed, which excludes regular purchases such as groceries.
   weekly: {dayCount: 7, toleranceDays: 1, minFixedCount: 4, minVaryingCount: Infinity},
   monthly: {dayCount: 30, toleranceDays: 4, minFixedCount: 2, minVaryingCount: 3},
   quarterly: {dayCount: 91, toleranceDays: 6, minFixedCount: 3, minVaryingCount: 3},

@@ -1,15 +1,13 @@
+import {compareText} from '@domain/text';
 import type {CalendarDate, DateRange} from '@domain/types';
 
 interface DatedRow {
   localDate: CalendarDate;
 }
 
-/** Orders rows oldest first. It avoids `localeCompare`, which is a native call on Hermes. */
+/** Orders rows oldest first. */
 export function compareRowDates(first: DatedRow, second: DatedRow): number {
-  if (first.localDate === second.localDate) {
-    return 0;
-  }
-  return first.localDate < second.localDate ? -1 : 1;
+  return compareText(first.localDate, second.localDate);
 }
 
 /** Returns the smallest range that contains `range` and the dates of `rows`. */

@@ -37,6 +37,9 @@ export type CsvField =
 /** The zero-based column index of each field that the file has. */
 export type CsvColumnMapping = Partial<Record<CsvField, number>>;
 
+/** Overrides the detected mapping field by field. Null unmaps the field. */
+export type ColumnOverrides = Partial<Record<CsvField, number | null>>;
+
 /** The answers to ambiguities. Each key is the `option` of the ambiguity that it settles. */
 export interface CsvReadOptions {
   /** Ignored when the file proves one order, as `31/01/2026` does. */
@@ -46,8 +49,7 @@ export interface CsvReadOptions {
   spendingSign?: SpendingSign;
   /** The currency of the rows that name none. */
   currency?: CurrencyCode;
-  /** Overrides the detected mapping field by field. Null unmaps the field. */
-  columnMapping?: Partial<Record<CsvField, number | null>>;
+  columnMapping?: ColumnOverrides;
 }
 
 /** A cell that a screen can quote in its question. */

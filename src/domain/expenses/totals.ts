@@ -14,3 +14,7 @@ export function calculateSpendingTotal(
     unconvertedCount: expenses.length - homeAmounts.length,
   };
 }
+
+export function sumUnconvertedCounts(items: readonly {unconvertedCount: number}[]): number {
+  return items.reduce((sum, {unconvertedCount}) => sum + unconvertedCount, 0);
+}

@@ -1,4 +1,5 @@
 import {sumAmounts} from '@domain/money/statistics';
+import {compareText} from '@domain/text';
 import type {DecimalString} from '@domain/types';
 import Decimal from 'decimal.js';
 
@@ -21,9 +22,9 @@ export interface Settlement<Member> {
   transfers: Transfer<Member>[];
 }
 
-/** Compares by code unit. Unlike `localeCompare`, the order is the same on every phone. */
+/** The order is the same on every device. */
 export function compareSenderIds(first: {senderId: string}, second: {senderId: string}): number {
-  return first.senderId < second.senderId ? -1 : 1;
+  return compareText(first.senderId, second.senderId);
 }
 
 /**

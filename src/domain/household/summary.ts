@@ -1,4 +1,5 @@
 import {MAX_NAME_LENGTH} from '@domain/labels';
+import {currencySchema} from '@domain/money/currencySchema';
 import {sumAmounts} from '@domain/money/statistics';
 import type {CalendarMonth, DecimalString, Entity} from '@domain/types';
 import {z} from 'zod';
@@ -38,7 +39,7 @@ export const householdSummarySchema = z.object({
   /** Orders the summaries of one sender and month. */
   createdAt: timestampSchema,
   /** The sender's home currency, and the currency of every line. */
-  currency: z.string().regex(/^[A-Z]{3}$/),
+  currency: currencySchema,
   /** The sender's units of `currency` for one USD, so that every phone converts at one rate. */
   usdRate: z
     .string()

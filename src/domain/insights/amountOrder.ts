@@ -1,3 +1,4 @@
+import {groupRows} from '@domain/groupRows';
 import type {DecimalString} from '@domain/types';
 
 const MAX_DIGIT_COUNT = 20;
@@ -14,12 +15,6 @@ function toSortKey(amount: DecimalString): string {
 export function groupByAscendingTotal<Item extends {total: DecimalString}>(
   items: readonly Item[],
 ): Item[][] {
-  const groupsByKey = new Map<string, Item[]>();
-  for (const item of items) {
-    const sortKey = toSortKey(item.total);
-    const group = groupsByKey.get(sortKey) ?? [];
-    group.push(item);
-    groupsByKey.set(sortKey, group);
-  }
+  const groupsByKey = groupRows(items, item => toSortKey(item.total));
   return [...groupsByKey.keys()].sort().map(sortKey => groupsByKey.get(sortKey) ?? []);
 }

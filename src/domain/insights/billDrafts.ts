@@ -27,10 +27,14 @@ function describeBill({id, name, categoryId, currency}: Bill) {
  * last one. Returns undefined when all of `payments` are, because that price level is not new.
  */
 function findPriceLevelStart(payments: readonly BillPayment[], anomaly: BillAnomaly) {
-  const isNear = (payment: BillPayment, amount: string) =>
+  const isWithinThreshold = (payment: BillPayment, amount: string) =>
     !detectAnomaly(new Decimal(payment.amount), new Decimal(amount), anomaly.priorPaymentCount);
   const previousLevelIndex = payments
-    .map(payment => isNear(payment, anomaly.amount) && !isNear(payment, anomaly.medianAmount))
+    .map(
+      payment =>
+        isWithinThreshold(payment, anomaly.amount) &&
+        !isWithinThreshold(payment, anomaly.medianAmount),
+    )
     .lastIndexOf(false);
   return previousLevelIndex === -1 ? undefined : payments[previousLevelIndex + 1];
 }

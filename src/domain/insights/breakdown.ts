@@ -40,10 +40,6 @@ export function sumTotals(items: readonly {total: DecimalString}[]): DecimalStri
   return sumAmounts(items.map(({total}) => total)).toFixed();
 }
 
-export function countUnconverted(items: readonly {unconvertedCount: number}[]): number {
-  return items.reduce((sum, {unconvertedCount}) => sum + unconvertedCount, 0);
-}
-
 /** Returns `part / whole` as a number, for a percentage or a bar length. 0 when `whole` is 0. */
 export function calculateShare(part: Decimal.Value, whole: Decimal.Value): number {
   return new Decimal(whole).isZero() ? 0 : Decimal.div(part, whole).toNumber();

@@ -1,4 +1,5 @@
 import {isCalendarDate} from '@domain/dates/calendarDate';
+import {currencySchema} from '@domain/money/currencySchema';
 import {MOODS} from '@domain/types';
 import {z} from 'zod';
 
@@ -7,7 +8,7 @@ const dateSchema = z.string().refine(isCalendarDate);
 const countSchema = z.int().nonnegative();
 
 /** `currency` is the currency of every amount in the evidence. */
-const baseSchema = z.object({currency: z.string().regex(/^[A-Z]{3}$/)});
+const baseSchema = z.object({currency: currencySchema});
 const billSchema = baseSchema.extend({
   billId: z.string(),
   billName: z.string(),

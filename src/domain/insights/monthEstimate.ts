@@ -1,10 +1,11 @@
 import {getDayOfMonth} from '@domain/dates/calendarDate';
 import {countDaysInMonth, toCalendarMonth} from '@domain/dates/calendarMonth';
+import {sumUnconvertedCounts} from '@domain/expenses/totals';
 import {sumAmounts} from '@domain/money/statistics';
 import type {CalendarDate, DailyTotal, DecimalString} from '@domain/types';
 import Decimal from 'decimal.js';
 
-import {countUnconverted, sumTotals} from './breakdown';
+import {sumTotals} from './breakdown';
 import {roundDerivedAmount} from './roundDerivedAmount';
 
 const MIN_RELIABLE_DAY_COUNT = 7;
@@ -63,7 +64,7 @@ export function estimateMonthEnd(
     dailyAverage: roundDerivedAmount(nonBillTotal.dividedBy(elapsedDayCount)),
     elapsedDayCount,
     remainingDayCount,
-    unconvertedCount: countUnconverted(monthTotals),
+    unconvertedCount: sumUnconvertedCounts(monthTotals),
     unconvertedBillCount: dueBills.unconvertedBillCount,
     isEarly: elapsedDayCount < MIN_RELIABLE_DAY_COUNT,
   };

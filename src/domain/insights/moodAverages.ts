@@ -74,7 +74,7 @@ function buildClearComparison(subject: MoodAverage, averages: readonly MoodAvera
   return baseline ? {isClear: true, subject, baseline} : null;
 }
 
-function isReverse(first: MoodComparison, second: MoodComparison): boolean {
+function isReversedComparison(first: MoodComparison, second: MoodComparison): boolean {
   return first.subject === second.baseline && first.baseline === second.subject;
 }
 
@@ -89,7 +89,9 @@ export function compareMoods(averages: readonly MoodAverage[]): MoodComparison[]
   if (clearComparisons.length > 0) {
     return clearComparisons.filter(
       (comparison, index) =>
-        !clearComparisons.slice(0, index).some(earlier => isReverse(comparison, earlier)),
+        !clearComparisons
+          .slice(0, index)
+          .some(earlier => isReversedComparison(comparison, earlier)),
     );
   }
   const [subject, ...lowerAverages] = averages;

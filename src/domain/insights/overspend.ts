@@ -1,5 +1,6 @@
 import {addCalendarDays} from '@domain/dates/calendarDate';
 import {calculateMedian} from '@domain/money/statistics';
+import {compareText} from '@domain/text';
 import type {CalendarDate, DailyTotal, DateRange, DecimalString} from '@domain/types';
 import Decimal from 'decimal.js';
 
@@ -81,5 +82,5 @@ export function findOverspendDays(
       const isThirtyDayHigh = total.greaterThan(baselineDays.at(-1)?.total ?? 0);
       return {...day, medianTotal: medianTotal.toFixed(), isThirtyDayHigh};
     })
-    .sort((first, second) => (first.date < second.date ? 1 : -1));
+    .sort((first, second) => compareText(second.date, first.date));
 }

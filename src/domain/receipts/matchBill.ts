@@ -45,6 +45,8 @@ export function matchBill(evidence: BillEvidence, bills: readonly Bill[]): Bill 
   const [closestBill = null] = bills
     .filter(bill => bill.active && (printedCurrency === null || printedCurrency === bill.currency))
     .filter(isMatch)
-    .sort((a, b) => getRelativeDifference(a).comparedTo(getRelativeDifference(b)));
+    .sort((first, second) =>
+      getRelativeDifference(first).comparedTo(getRelativeDifference(second)),
+    );
   return closestBill;
 }

@@ -35,14 +35,16 @@ function rankByKeywords({printedMerchant, lines}: CategoryEvidence): string[] {
     return {id, score: (isBusinessMatch ? BUSINESS_SCORE : 0) + itemCount};
   })
     .filter(({score}) => score >= MIN_SCORE)
-    .sort((a, b) => b.score - a.score)
+    .sort((first, second) => second.score - first.score)
     .map(({id}) => id);
 }
 
 /** Ties keep their order. */
 function rankByFrequency(ids: readonly string[]): string[] {
   const countOccurrences = (id: string) => ids.filter(other => other === id).length;
-  return [...new Set(ids)].sort((a, b) => countOccurrences(b) - countOccurrences(a));
+  return [...new Set(ids)].sort(
+    (first, second) => countOccurrences(second) - countOccurrences(first),
+  );
 }
 
 /** Never suggests Other, or a category that is archived or absent from `categories`. */
@@ -54,14 +56,14 @@ export function suggestCategory(
     .filter(({id, archived}) => id !== OTHER_CATEGORY_ID && !archived)
     .map(({id}) => id);
 
-  function selectFirst(rankedIds: readonly string[], reason: CategorySuggestion['reason']) {
+  function findSuggestion(rankedIds: readonly string[], reason: CategorySuggestion['reason']) {
     const id = rankedIds.find(rankedId => availableIds.includes(rankedId));
     return id ? {id, reason} : null;
   }
 
   return (
-    selectFirst(rankByFrequency(evidence.recentCategoryIds), 'history') ??
-    selectFirst(evidence.billCategoryId ? [evidence.billCategoryId] : [], 'bill') ??
-    selectFirst(rankByKeywords(evidence), 'keywords')
+    findSuggestion(rankByFrequency(evidence.recentCategoryIds), 'history') ??
+    findSuggestion(evidence.billCategoryId ? [evidence.billCategoryId] : [], 'bill') ??
+    findSuggestion(rankByKeywords(evidence), 'keywords')
   );
 }

@@ -41,7 +41,7 @@ function findFirstAdvanceNotice(bill: Bill, startDate: CalendarDate): BillNotice
 }
 
 /**
- * A bill that is paid by hand gets one overdue notice, the day after it is due. Once its advance
+ * A bill without `autopay` gets one overdue notice, the day after it is due. Once its advance
  * notice has passed, as for a bill added at short notice, it also gets one on the due date.
  */
 function listFollowUpNotices(bill: Bill, startDate: CalendarDate): BillNotice[] {
@@ -103,7 +103,7 @@ export function planReminders(
     ? [{kind: 'daily', date: getFirstDeliveryDate(time, now), time}]
     : [];
   const billReminders = planBillReminders(
-    bills.filter(bill => bill.active && areBillRemindersEnabled),
+    areBillRemindersEnabled ? bills.filter(bill => bill.active) : [],
     getFirstDeliveryDate(BILL_REMINDER_TIME, now),
     MAX_PENDING_COUNT - dailyReminders.length,
   );

@@ -1,3 +1,4 @@
+import {groupRows} from '@domain/groupRows';
 import type {PayWithSource} from '@domain/types';
 
 interface SourceMerge {
@@ -20,8 +21,7 @@ function planMerge(duplicates: PayWithSource[]): SourceMerge {
 
 /** Returns one merge for each `normalizedName` that two or more of `sources` share. */
 export function planSourceMerges(sources: readonly PayWithSource[]): SourceMerge[] {
-  return [...new Set(sources.map(source => source.normalizedName))]
-    .map(normalizedName => sources.filter(source => source.normalizedName === normalizedName))
+  return [...groupRows(sources, source => source.normalizedName).values()]
     .filter(group => group.length > 1)
     .map(planMerge);
 }

@@ -1,7 +1,7 @@
 import {SYNC_STATES, type SyncState} from '@domain/types';
 import {z} from 'zod';
 
-import {parseJson} from './jsonArrayReader';
+import {parseJson} from '../parseJson';
 
 /** The magnitude of a decimal string is checked as a number. The stored value stays a string. */
 function createDecimalSchema(pattern: RegExp, min: number, max: number) {
@@ -27,7 +27,6 @@ export const idSchema = z.string().min(1);
 export const receiptIdSchema = z.string().regex(/^[\w-]{1,100}$/);
 /** Screens look these keys up in plain objects, and have a default for an unknown one. */
 export const catalogKeySchema = z.string().refine(key => !(key in Object.prototype));
-export const currencySchema = z.string().regex(/^[A-Z]{3}$/);
 export const countSchema = z.int().nonnegative();
 
 export const dateSchema = z.iso.date();

@@ -1,9 +1,9 @@
 import {AppError} from '@domain/AppError';
 
+import {SUMMARY_FORMAT} from '../householdSummary/summaryFile';
 import {createTruncatedError} from './archiveErrors';
 import {ARCHIVE_FORMAT, ARCHIVE_FORMAT_VERSION} from './archiveFormat';
 
-const HOUSEHOLD_SUMMARY_FORMAT = 'spentiment-household-summary';
 const FORMAT_FIELD = /"format"\s*:\s*"([\w-]+)"/;
 const VERSION_FIELD = /"formatVersion"\s*:\s*(\d+)/;
 const ARCHIVE_PREFIX = `[\n{"format":"${ARCHIVE_FORMAT}"`;
@@ -19,7 +19,7 @@ export function identifyArchive(leadingText: string): void {
   const format = FORMAT_FIELD.exec(leadingText)?.[1];
   if (format !== ARCHIVE_FORMAT) {
     throw new AppError(
-      format === HOUSEHOLD_SUMMARY_FORMAT ? 'archiveIsSummary' : 'notArchive',
+      format === SUMMARY_FORMAT ? 'archiveIsSummary' : 'notArchive',
       `The file is not a backup archive: format must be ${ARCHIVE_FORMAT}, received ${format}`,
     );
   }

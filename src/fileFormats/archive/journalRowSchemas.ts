@@ -1,10 +1,10 @@
+import {currencySchema} from '@domain/money/currencySchema';
 import {createReceiptDraft} from '@domain/receipts/receiptDraft';
 import {BILL_TYPES, CADENCES, EXPENSE_SOURCES, MOODS, SYNC_STATES} from '@domain/types';
 import {z} from 'zod';
 
 import {
   amountSchema,
-  currencySchema,
   dateSchema,
   decimalSchema,
   entitySchema,

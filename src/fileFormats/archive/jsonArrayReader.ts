@@ -1,3 +1,4 @@
+import {parseJson} from '../parseJson';
 import {assertRecordLength, createDamagedError, createTruncatedError} from './archiveErrors';
 import type {ReadTextBlock} from './textBlocks';
 
@@ -13,20 +14,14 @@ function findObjectEnd(text: string): number {
       index += character === '\\' ? 1 : 0;
     } else if (character === '{') {
       depth += 1;
-    } else if (character === '}' && --depth === 0) {
-      return index + 1;
+    } else if (character === '}') {
+      depth -= 1;
+      if (depth === 0) {
+        return index + 1;
+      }
     }
   }
   return -1;
-}
-
-/** Returns undefined when `text` is not JSON. */
-export function parseJson(text: string): unknown {
-  try {
-    return JSON.parse(text);
-  } catch {
-    return undefined;
-  }
 }
 
 /** Reads a JSON array of objects one at a time, in any formatting, without holding the file. */

@@ -14,6 +14,7 @@ import {
 } from '@domain/household/summary';
 import {insightEvidenceSchema, insightRefIdsSchema} from '@domain/insights/evidence';
 import {INSIGHT_KINDS, INSIGHT_STATES} from '@domain/insights/insight';
+import {currencySchema} from '@domain/money/currencySchema';
 import {REPAIR_ISSUE_KINDS, REPAIR_ISSUE_STATUSES} from '@domain/repair/repairIssue';
 import {PAY_WITH_TYPES} from '@domain/types';
 import {z} from 'zod';
@@ -22,7 +23,6 @@ import {
   catalogKeySchema,
   countSchema,
   createJsonTextSchema,
-  currencySchema,
   dateSchema,
   editTimestampSchema,
   entitySchema,

@@ -63,9 +63,9 @@ function resolveDateOrder(
   }
   const exampleValue = getCell(exampleRow.cells, mapping.date);
   const hasBothOrders = dayFirstRow !== undefined;
-  const customaryOrder = DOTTED_DATE.test(exampleValue) ? 'dmy' : format.dateOrder;
-  if (customaryOrder && !hasBothOrders) {
-    return {value: customaryOrder};
+  const defaultOrder = DOTTED_DATE.test(exampleValue) ? 'dmy' : format.dateOrder;
+  if (defaultOrder && !hasBothOrders) {
+    return {value: defaultOrder};
   }
   // The wrong order spreads consecutive days over months.
   const value = countSpannedDays(rows, 'mdy') < countSpannedDays(rows, 'dmy') ? 'mdy' : 'dmy';

@@ -13,9 +13,9 @@ const TOTAL_LABEL = /^\s*((grand |sub)?totals?|sum|suma|summe|gesamt\w*|balance|
 const MOOD_BY_NAME = new Map<string, Mood>(MOODS.map(mood => [mood, mood]));
 /** Until its currency is known, an amount may have the precision of any currency. */
 const MAX_FRACTION_DIGITS = 3;
-const USUAL_FRACTION_DIGITS = 2;
+const DEFAULT_FRACTION_DIGITS = 2;
 /** Already in its stored form and below MAX_AMOUNT, so it needs no decimal arithmetic. */
-const USUAL_AMOUNT = /^[1-9]\d{0,8}\.\d\d$/;
+const CANONICAL_AMOUNT = /^[1-9]\d{0,8}\.\d\d$/;
 
 function findSkipReason(
   row: ParsedRow,
@@ -65,7 +65,7 @@ function convertAmount(
   const currency = row.currency ?? context.defaultCurrency;
   const currencyDigits = currency === null ? null : getFractionDigits(currency);
   const {unsignedNumber} = amountCell.magnitude;
-  if (currencyDigits === USUAL_FRACTION_DIGITS && USUAL_AMOUNT.test(unsignedNumber)) {
+  if (currencyDigits === DEFAULT_FRACTION_DIGITS && CANONICAL_AMOUNT.test(unsignedNumber)) {
     return unsignedNumber;
   }
   const amount = resolveAmount(amountCell, context.decimalSeparator);
@@ -76,7 +76,7 @@ function convertAmount(
   if (decimalPlaces > (currencyDigits ?? MAX_FRACTION_DIGITS)) {
     return createUnreadableRow(row, 'amountTooPrecise', amountCell.text);
   }
-  return amount.toFixed(currencyDigits ?? Math.max(decimalPlaces, USUAL_FRACTION_DIGITS));
+  return amount.toFixed(currencyDigits ?? Math.max(decimalPlaces, DEFAULT_FRACTION_DIGITS));
 }
 
 function getText(

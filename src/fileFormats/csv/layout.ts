@@ -1,4 +1,4 @@
-import type {CsvColumnMapping, CsvField, CsvReadOptions} from '@domain/csvImport/types';
+import type {ColumnOverrides, CsvColumnMapping, CsvField} from '@domain/csvImport/types';
 import type {CurrencyCode} from '@domain/types';
 
 import {parseHeaderCell} from './cells/headerCell';
@@ -15,8 +15,6 @@ export interface CsvLayout {
   /** The currency in the header of the amount column, as in `Amount (EUR)`. */
   headerCurrency: CurrencyCode | null;
 }
-
-type ManualMapping = NonNullable<CsvReadOptions['columnMapping']>;
 
 const FIELDS = Object.keys(HEADER_SYNONYMS) as CsvField[];
 const FORMATS = [...APP_FORMATS, ...BANK_FORMATS];
@@ -51,7 +49,7 @@ function chooseColumn(
 function mapColumns(
   keys: string[],
   format: Partial<CsvFormat>,
-  manualMapping: ManualMapping,
+  manualMapping: ColumnOverrides,
 ): CsvColumnMapping {
   const hasManualAmount = typeof manualMapping.amount === 'number';
   const overrides = hasManualAmount ? {outflow: null, ...manualMapping} : manualMapping;
@@ -75,7 +73,7 @@ function mapColumns(
   return mapping;
 }
 
-export function detectLayout(headers: string[], manualMapping: ManualMapping = {}): CsvLayout {
+export function detectLayout(headers: string[], manualMapping: ColumnOverrides = {}): CsvLayout {
   const headerCells = headers.map(parseHeaderCell);
   const keys = headerCells.map(({key}) => key);
   const format = FORMATS.find(({signature}) => signature.every(key => keys.includes(key))) ?? {};

@@ -1,5 +1,10 @@
 import type {CsvAmbiguity, CsvColumn, CsvReadOptions, CsvReadResult} from '@domain/csvImport/types';
-import type {ReportProgress} from '@domain/progress';
+import {
+  ignoreProgress,
+  processInBatches,
+  type ReportProgress,
+  scaleProgress,
+} from '@domain/progress';
 
 import {resolveConventions} from './conventions';
 import {createCsvError} from './csvError';
@@ -9,7 +14,7 @@ import {type CsvTable, findTable} from './findTable';
 import {type CsvLayout, detectLayout, getCell} from './layout';
 import {convertMoodRow} from './moodRow';
 import {createRowParser, type ParsedRow} from './parseRow';
-import {BATCH_SIZE, type CsvRecord, parseRecordBatch} from './records';
+import {type CsvRecord, parseRecordBatch} from './records';
 import type {RowContext} from './rowContext';
 
 type RowLists = Pick<CsvReadResult, 'expenseRows' | 'moodRows' | 'skippedRows'>;
@@ -40,8 +45,7 @@ async function convertRows(
 ): Promise<RowLists> {
   const convertRow = context.format.isMoodDiary ? convertMoodRow : convertExpenseRow;
   const lists: RowLists = {expenseRows: [], moodRows: [], skippedRows: []};
-  for (let startIndex = 0; startIndex < rows.length; startIndex += BATCH_SIZE) {
-    const batch = rows.slice(startIndex, startIndex + BATCH_SIZE);
+  await processInBatches(rows, reportProgress, batch => {
     for (const parsedRow of batch) {
       const row = convertRow(parsedRow, context);
       if ('reason' in row) {
@@ -52,8 +56,7 @@ async function convertRows(
         lists.expenseRows.push(row);
       }
     }
-    await reportProgress((startIndex + batch.length) / rows.length);
-  }
+  });
   return lists;
 }
 
@@ -91,11 +94,11 @@ function listCurrencyAmbiguities({expenseRows}: RowLists): CsvAmbiguity[] {
 export async function readCsv(
   bytes: Uint8Array,
   options: CsvReadOptions = {},
-  reportProgress?: ReportProgress,
+  reportProgress: ReportProgress = ignoreProgress,
 ): Promise<CsvReadResult> {
   const table = findTable(decodeLines(bytes));
   const layout = detectLayout(table.headers, options.columnMapping);
-  const rows = await parseRows(table, layout, async fraction => reportProgress?.(fraction / 2));
+  const rows = await parseRows(table, layout, scaleProgress(reportProgress, 0, 0.5));
   const [firstRow] = rows;
   if (!firstRow) {
     throw createCsvError('csvEmpty', 'The file has a header and no rows');
@@ -124,9 +127,7 @@ export async function readCsv(
     columnCount: table.headers.length,
     defaultCurrency: options.currency ?? null,
   };
-  const lists = await convertRows(rows, context, async fraction =>
-    reportProgress?.((1 + fraction) / 2),
-  );
+  const lists = await convertRows(rows, context, scaleProgress(reportProgress, 0.5, 1));
   const ambiguities = [...conventions.ambiguities, ...listCurrencyAmbiguities(lists)];
   return {...description, ...lists, ambiguities};
 }

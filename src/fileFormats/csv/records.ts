@@ -15,7 +15,7 @@ interface RecordBatch {
   nextIndex: number;
 }
 
-export const BATCH_SIZE = 1000;
+const BATCH_LINE_COUNT = 1000;
 const MAX_RECORD_LINE_COUNT = 20_000;
 
 function hasContent(cell: string): boolean {
@@ -55,13 +55,13 @@ export function parseRecords(
   return {records, nextIndex};
 }
 
-/** Parses about BATCH_SIZE lines from `startIndex`, and more when one record is longer. */
+/** Parses about BATCH_LINE_COUNT lines from `startIndex`, and more when one record is longer. */
 export function parseRecordBatch(
   lines: string[],
   delimiter: string,
   startIndex: number,
 ): RecordBatch {
-  for (const lineCount of [BATCH_SIZE, MAX_RECORD_LINE_COUNT]) {
+  for (const lineCount of [BATCH_LINE_COUNT, MAX_RECORD_LINE_COUNT]) {
     const batch = parseRecords(lines, delimiter, startIndex, lineCount);
     if (batch.nextIndex > startIndex) {
       return batch;

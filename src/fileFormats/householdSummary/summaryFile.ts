@@ -7,10 +7,11 @@ import {ensureString} from 'ensure-string';
 import {z} from 'zod';
 
 import {ARCHIVE_FORMAT} from '../archive/archiveFormat';
+import {parseJson} from '../parseJson';
 
 export const MAX_SUMMARY_BYTE_COUNT = MAX_SUMMARY_MEGABYTES * BYTES_PER_MEGABYTE;
 
-const SUMMARY_FORMAT = 'spentiment-household-summary';
+export const SUMMARY_FORMAT = 'spentiment-household-summary';
 const SUMMARY_VERSION = 1;
 const BACKUP_MARKER = new RegExp(`"format"\\s*:\\s*"${ARCHIVE_FORMAT}"`);
 
@@ -18,7 +19,7 @@ const formatSchema = z.object({format: z.literal(SUMMARY_FORMAT)});
 const newerVersionSchema = z.object({version: z.int().gt(SUMMARY_VERSION)});
 const currentVersionSchema = z.looseObject({version: z.literal(SUMMARY_VERSION)});
 
-/** The sender's name tells the files of one month apart in a shared directory. */
+/** The sender's name distinguishes the files of one month in a shared directory. */
 export function buildSummaryFileName({month, senderName}: HouseholdSummary): string {
   const nameWords = normalizeText(senderName).match(/[a-z0-9]+/g) ?? [];
   return `${['spentiment-summary', month, ...nameWords].join('-')}.json`;
@@ -46,14 +47,6 @@ function createSyntaxError(text: string): AppError {
   return createSummaryError(code, 'The file is not valid JSON');
 }
 
-function parseJson(text: string): unknown {
-  try {
-    return JSON.parse(text);
-  } catch {
-    throw createSyntaxError(text);
-  }
-}
-
 function parseFields<Fields>(schema: z.ZodType<Fields>, content: unknown): Fields {
   const result = schema.safeParse(content);
   if (!result.success) {
@@ -74,6 +67,9 @@ export function parseSummaryFile(bytes: Uint8Array): HouseholdSummary {
   assertFileSize(bytes.byteLength, MAX_SUMMARY_BYTE_COUNT);
 
   const content = parseJson(text);
+  if (content === undefined) {
+    throw createSyntaxError(text);
+  }
   if (!formatSchema.safeParse(content).success) {
     throw createSummaryError('summaryUnknownFormat', `format must be ${SUMMARY_FORMAT}`);
   }

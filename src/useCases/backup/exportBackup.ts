@@ -33,7 +33,7 @@ async function prepareHeader(
   };
 }
 
-async function markBackedUp(
+async function recordCompletedBackup(
   {backup, metadata}: Queries,
   {pages, tombstones}: ExportedChanges,
   createdAt: Timestamp,
@@ -45,7 +45,7 @@ async function markBackedUp(
   await metadata.saveValue('lastBackupAt', createdAt);
 }
 
-/** Writes a full backup and hands it over. Changes stay pending unless the handover completes. */
+/** Writes a full backup, then shares or saves it. Changes stay pending unless that completes. */
 export async function exportBackup(
   services: Services,
   {method, reportProgress}: ExportRequest,
@@ -72,7 +72,9 @@ export async function exportBackup(
     mimeType: 'application/json',
   });
   if (result === 'completed') {
-    await repository.runTransaction(queries => markBackedUp(queries, changes, now.toISOString()));
+    await repository.runTransaction(queries =>
+      recordCompletedBackup(queries, changes, now.toISOString()),
+    );
   }
   return result;
 }

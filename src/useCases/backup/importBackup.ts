@@ -1,12 +1,12 @@
 import type {Queries} from '@db/repository';
 import type {ImportSummary} from '@domain/backup/importSummary';
-import type {ReportProgress} from '@domain/progress';
+import {type ReportProgress, scaleProgress} from '@domain/progress';
 import {type ArchiveReader, openArchive} from '@fileFormats/archive/archiveReader';
 import type {PickedFile} from '@services/FileTransfer';
 import type {Services} from '@services/Services';
 
 import {reconvertExpenses} from '../rates/reconvertExpenses';
-import {adoptJournalIdentity, classifyTarget, restoreSettings} from './importTarget';
+import {classifyTarget, restoreMetadata, restoreSettings} from './importTarget';
 import {mergeArchive} from './mergeArchive';
 import type {PhotoDirectory} from './photoImporter';
 
@@ -15,7 +15,7 @@ const READING_FRACTION = 0.9;
 
 export interface ImportRequest {
   file: PickedFile;
-  /** Brings back the archive's rows that have been deleted in this journal. */
+  /** Restores the archive's rows that have been deleted in this journal. */
   shouldRestoreDeleted: boolean;
   reportProgress: ReportProgress;
 }
@@ -66,11 +66,13 @@ async function writeImport(
     photoDirectory,
   });
   if (target === 'emptyJournal') {
-    await adoptJournalIdentity(queries, archive.header);
+    await restoreMetadata(queries, archive.header);
   }
   const {homeCurrency} = target === 'emptyJournal' ? archive.header.settings : localSettings;
-  await reconvertExpenses(queries, homeCurrency, fraction =>
-    reportProgress(READING_FRACTION + (1 - READING_FRACTION) * fraction),
+  await reconvertExpenses(
+    queries,
+    homeCurrency,
+    scaleProgress(reportProgress, READING_FRACTION, 1),
   );
   await reportProgress(1);
   return summary;

@@ -20,8 +20,8 @@ export async function classifyTarget(
   return journalId === (await metadata.findValue('journalId')) ? 'sameJournal' : 'otherJournal';
 }
 
-/** Makes an empty journal the continuation of the one that wrote the archive. */
-export async function adoptJournalIdentity(
+/** Gives an empty journal the `journalId` and the timestamps in the header of the archive. */
+export async function restoreMetadata(
   {metadata}: Queries,
   {journalId, createdAt, lastRateRefreshAt}: ArchiveHeader,
 ): Promise<void> {

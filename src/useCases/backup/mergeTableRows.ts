@@ -7,7 +7,7 @@ import {type MergeContext, saveMergedRows} from './mergeContext';
 
 const listIds = (rows: readonly Entity[]) => rows.map(row => row.id);
 
-/** Returns those of `deletedRows` that come back: the ones in use, and the others on request. */
+/** Returns the `deletedRows` to restore: all with `shouldRestoreDeleted`, or else those in use. */
 async function selectRestoredRows<Row extends Entity>(
   {queries, now, shouldRestoreDeleted, localTombstones, countsByTable}: MergeContext,
   tableName: EntityTableName,
@@ -18,7 +18,7 @@ async function selectRestoredRows<Row extends Entity>(
   if (!shouldRestoreDeleted) {
     return deletedRows.filter(row => usedIds.has(row.id));
   }
-  // A restored row is an edit after its deletion, so an archive with the tombstone leaves it alone.
+  // A restored row is an edit after its deletion, so importing its tombstone does not delete it.
   return deletedRows.map(row => ({
     ...row,
     updatedAt: createLaterTimestamp(now, localTombstones[tableName].get(row.id)),

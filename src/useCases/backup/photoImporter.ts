@@ -7,7 +7,7 @@ export type PhotoDirectory = Pick<FileStorage, 'listPhotoFileNames' | 'writePhot
 
 /**
  * Returns a function that stores the photo of a merged receipt. It never overwrites the photo of a
- * receipt that existed before the merge, so a rollback has nothing to put back. It does overwrite
+ * receipt that existed before the merge, so a rollback has no file to restore. It does overwrite
  * a file without a receipt, which an interrupted import may have left incomplete.
  */
 export async function createPhotoImporter(
@@ -22,7 +22,9 @@ export async function createPhotoImporter(
     const isNewReceipt = !previousReceiptIds.has(receiptId);
     if (receipt && (isNewReceipt || !storedFileNames.has(receipt.imageUri))) {
       await photoDirectory.writePhotoBase64(receipt.imageUri, base64);
-      countsByTable.receipts.updated += isNewReceipt ? 0 : 1;
+      if (!isNewReceipt) {
+        countsByTable.receipts.updated += 1;
+      }
     }
   };
 }

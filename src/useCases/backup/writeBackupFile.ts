@@ -17,7 +17,7 @@ const PAGE_ROW_COUNT = 500;
 /** A photo takes about as long to write as this many rows. */
 const PHOTO_PROGRESS_WEIGHT = 100;
 
-/** The changes that the file holds. They become clean once it has been handed over. */
+/** The changes that the file holds. They become clean once it has been shared or saved. */
 export interface ExportedChanges {
   tombstones: Tombstone[];
   pages: {tableName: EntityTableName; versions: RowVersion[]}[];
@@ -38,9 +38,11 @@ async function visitPages<Name extends EntityTableName>(
   visitPage: (rows: EntityRows[Name][]) => Promise<void>,
 ): Promise<void> {
   let rows = await backup.listRowsAfter(tableName, null, PAGE_ROW_COUNT);
-  for (let lastRow = rows.at(-1); lastRow; lastRow = rows.at(-1)) {
+  let lastRow = rows.at(-1);
+  while (lastRow) {
     await visitPage(rows);
     rows = await backup.listRowsAfter(tableName, lastRow.id, PAGE_ROW_COUNT);
+    lastRow = rows.at(-1);
   }
 }
 

@@ -1,5 +1,6 @@
 import {findSettledDueDate, getNextDueDate} from '@domain/bills/occurrences';
 import {applyEdit} from '@domain/entity';
+import {compareText} from '@domain/text';
 import type {Bill, Expense} from '@domain/types';
 
 import type {WriteContext} from '../writeContext';
@@ -18,7 +19,7 @@ export async function linkExpensesToBill(
   const bill = await queries.bills.getById(billId);
   const expenses = (await queries.expenses.listByIds(expenseIds))
     .filter(expense => expense.billId === null)
-    .sort((first, second) => Date.parse(first.localDate) - Date.parse(second.localDate));
+    .sort((first, second) => compareText(first.localDate, second.localDate));
 
   const payments: Expense[] = [];
   let {nextDueDate} = bill;

@@ -7,9 +7,7 @@ import {
 } from '@domain/csvImport/duplicates';
 import type {PlannedExpense} from '@domain/csvImport/importPlan';
 import {extendDateRange} from '@domain/csvImport/rowLists';
-import type {ReportProgress} from '@domain/progress';
-
-import {processInBatches} from './batches';
+import {processInBatches, type ReportProgress} from '@domain/progress';
 
 interface DuplicateSearch {
   rows: readonly PlannedExpense[];

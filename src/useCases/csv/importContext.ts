@@ -5,10 +5,9 @@ import {
 } from '@domain/csvImport/importedItems';
 import type {ImportedTableName} from '@domain/csvImport/importHistory';
 import {createEditStamp} from '@domain/entity';
-import type {ReportProgress} from '@domain/progress';
+import {processInBatches, type ReportProgress} from '@domain/progress';
 
 import type {WriteContext} from '../writeContext';
-import {processInBatches} from './batches';
 
 export interface ImportContext extends WriteContext {
   importId: string;

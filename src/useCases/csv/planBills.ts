@@ -6,14 +6,12 @@ import {extendDateRange} from '@domain/csvImport/rowLists';
 import {toCalendarDate} from '@domain/dates/calendarDate';
 import {groupRows} from '@domain/groupRows';
 import {memoize} from '@domain/memoize';
-import type {ReportProgress} from '@domain/progress';
+import {processInBatches, type ReportProgress, scaleProgress} from '@domain/progress';
 import type {Services} from '@services/Services';
-
-import {processInBatches, scaleProgress} from './batches';
 
 const MAX_OFFERED_BILL_COUNT = 40;
 
-function compareOffers(first: RecurringPayment, second: RecurringPayment): number {
+function compareRecurringPayments(first: RecurringPayment, second: RecurringPayment): number {
   return (
     Number(second.isLikelyBill) - Number(first.isLikelyBill) ||
     Number(second.bill.active) - Number(first.bill.active) ||
@@ -60,7 +58,7 @@ export async function planBills(
     duplicatePayments: billLinks.flatMap(link => findDuplicatePayments(link, otherPayments)),
     recurringPayments: allSeries
       .filter(({payments}) => !payments.some(row => linkedRows.has(row)))
-      .sort(compareOffers)
+      .sort(compareRecurringPayments)
       .slice(0, MAX_OFFERED_BILL_COUNT),
   };
 }

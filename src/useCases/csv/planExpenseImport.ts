@@ -10,12 +10,11 @@ import {
   isHomeAmountTooLarge,
   type RateTable,
 } from '@domain/money/conversion';
-import type {ReportProgress} from '@domain/progress';
+import {processInBatches, type ReportProgress, scaleProgress} from '@domain/progress';
 import type {CurrencyCode, DecimalString} from '@domain/types';
 import type {Services} from '@services/Services';
 
 import {loadLabels} from '../labels/loadLabels';
-import {processInBatches, scaleProgress} from './batches';
 import {findLikelyDuplicates} from './findLikelyDuplicates';
 import {planBills} from './planBills';
 import {separateNewRows} from './separateNewRows';

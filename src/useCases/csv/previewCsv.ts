@@ -1,12 +1,11 @@
 import type {CsvPreview} from '@domain/csvImport/importPlan';
 import type {CsvReadOptions} from '@domain/csvImport/types';
-import type {ReportProgress} from '@domain/progress';
+import {type ReportProgress, scaleProgress} from '@domain/progress';
 import {readCsv} from '@fileFormats/csv/readCsv';
 import type {PickedFile} from '@services/FileTransfer';
 import type {Services} from '@services/Services';
 
 import {readFileBytes} from '../files/fileContent';
-import {scaleProgress} from './batches';
 import {planExpenseImport, type TranslatedLabels} from './planExpenseImport';
 import {planMoodImport} from './planMoodImport';
 

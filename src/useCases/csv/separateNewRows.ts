@@ -1,9 +1,7 @@
 import type {Queries} from '@db/repository';
 import type {ImportedTableName} from '@domain/csvImport/importHistory';
 import type {ExcludedRow} from '@domain/csvImport/importPlan';
-import type {ReportProgress} from '@domain/progress';
-
-import {processInBatches} from './batches';
+import {processInBatches, type ReportProgress} from '@domain/progress';
 
 interface RowSource<Row, PlannedRow> {
   tableName: ImportedTableName;
@@ -13,8 +11,8 @@ interface RowSource<Row, PlannedRow> {
 }
 
 /**
- * Gives each row its id, and sets aside those imported before. A row that the user deleted since
- * stays deleted, unless it comes from this app's export, which is a way to get it back.
+ * Gives each row its id, and excludes those imported before. A row that the user deleted since
+ * stays deleted, unless it comes from this app's export, which restores it.
  */
 export async function separateNewRows<Row, PlannedRow extends {id: string; lineNumber: number}>(
   {imports}: Queries,

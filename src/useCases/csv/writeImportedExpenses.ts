@@ -10,12 +10,11 @@ import {indexByDate, listDistinctDates} from '@domain/csvImport/rowLists';
 import {buildExpense} from '@domain/expenses/buildExpense';
 import type {ExpenseInput} from '@domain/expenses/expenseInput';
 import type {ExpenseLabelIds} from '@domain/expenses/suggestions';
-import type {ReportProgress} from '@domain/progress';
+import {processInBatches, type ReportProgress, scaleProgress} from '@domain/progress';
 import type {Bill, Expense} from '@domain/types';
 
 import {linkExpensesToBill} from '../bills/linkExpensesToBill';
 import {writeBill} from '../bills/saveBill';
-import {processInBatches, scaleProgress} from './batches';
 import {type ImportContext, omitStoredRows, recordImportedRows} from './importContext';
 import {writeExpenseMoods} from './writeExpenseMoods';
 import {type GetLabelIds, writeImportedLabels} from './writeImportedLabels';
@@ -111,6 +110,7 @@ export async function writeImportedExpenses(
     ...(await writeNewBills(context, acceptedSeries, getLabelIds)),
   ];
   const remainingRows = new Set(rows);
+  const reportLinkProgress = scaleProgress(reportProgress, 0.05, 0.1);
   for (const [index, {bill, payments}] of billLinks.entries()) {
     const paymentRows = payments.filter(row => remainingRows.has(row));
     const paymentIds = paymentRows.map(({id}) => id);
@@ -118,7 +118,7 @@ export async function writeImportedExpenses(
     await saveRows(paymentRows, bill);
     await linkExpensesToBill(context, bill.id, paymentIds);
     await recordExpenses(context, await queries.expenses.listByIds(paymentIds));
-    await scaleProgress(reportProgress, 0.05, 0.1)(index / billLinks.length);
+    await reportLinkProgress(index / billLinks.length);
   }
   await processInBatches([...remainingRows], scaleProgress(reportProgress, 0.1, 1), async batch =>
     recordExpenses(context, await saveRows(batch)),

@@ -5,10 +5,9 @@ import type {LabelMatch} from '@domain/csvImport/labelMatches';
 import {suggestCategoryStyle, suggestPayWithType} from '@domain/csvImport/newLabels';
 import {createEditStamp} from '@domain/entity';
 import type {ExpenseLabelIds} from '@domain/expenses/suggestions';
-import type {ReportProgress} from '@domain/progress';
+import {processInBatches, type ReportProgress} from '@domain/progress';
 import type {SpendingKind} from '@domain/types';
 
-import {processInBatches} from './batches';
 import {getTableQueries, type ImportContext, recordImportedRows} from './importContext';
 
 interface LabelColumn<Name extends LabelTableName> {

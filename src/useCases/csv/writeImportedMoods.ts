@@ -3,10 +3,9 @@ import type {ImportChoices, MoodImportPlan, PlannedMood} from '@domain/csvImport
 import {toLocalInstant} from '@domain/dates/calendarDate';
 import {createEditStamp} from '@domain/entity';
 import {groupRows} from '@domain/groupRows';
-import type {ReportProgress} from '@domain/progress';
+import {processInBatches, type ReportProgress, scaleProgress} from '@domain/progress';
 import type {MoodEntry} from '@domain/types';
 
-import {processInBatches, scaleProgress} from './batches';
 import {type ImportContext, omitStoredRows, recordImportedRows} from './importContext';
 import {writeImportedNotes} from './writeImportedNotes';
 

@@ -4,10 +4,9 @@ import {indexByDate} from '@domain/csvImport/rowLists';
 import {createEditStamp} from '@domain/entity';
 import {groupRows} from '@domain/groupRows';
 import {mergeJournalTexts} from '@domain/journal/mergeJournalTexts';
-import type {ReportProgress} from '@domain/progress';
+import {processInBatches, type ReportProgress} from '@domain/progress';
 import type {JournalEntry} from '@domain/types';
 
-import {processInBatches} from './batches';
 import {type ImportContext, recordImportedRows} from './importContext';
 
 type DayNote = Pick<JournalEntry, 'date' | 'text'>;

@@ -17,7 +17,7 @@ interface SummaryImport {
   isReplacement: boolean;
 }
 
-function assertNewer(
+function assertNewerSummary(
   {createdAt, senderName}: HouseholdSummary,
   storedSummary: StoredSummary,
 ): void {
@@ -47,7 +47,7 @@ export function receiveSummary(
       );
     }
     if (storedSummary) {
-      assertNewer(summary, storedSummary);
+      assertNewerSummary(summary, storedSummary);
     }
     await writeSummary(context, summary, 'received');
     return {summary, isReplacement: storedSummary !== null};

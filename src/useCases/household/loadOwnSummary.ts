@@ -1,4 +1,5 @@
 import {createLaterTimestamp} from '@domain/entity';
+import {sumUnconvertedCounts} from '@domain/expenses/totals';
 import {parseSelection} from '@domain/household/profile';
 import {isOptionSelected, type ShareOption} from '@domain/household/shareOptions';
 import {
@@ -47,7 +48,7 @@ export async function loadOwnSummary(
     createdAt: createLaterTimestamp(clock.now(), lastSentSummary?.createdAt),
     currency: homeCurrency,
     usdRate: rates[homeCurrency] ?? null,
-    unconvertedCount: selectedOptions.reduce((sum, option) => sum + option.unconvertedCount, 0),
+    unconvertedCount: sumUnconvertedCounts(selectedOptions),
     lines: includedOptions.map(option => option.line),
   });
   return {

@@ -1,4 +1,4 @@
-import {countUnconverted} from '@domain/insights/breakdown';
+import {sumUnconvertedCounts} from '@domain/expenses/totals';
 import {calculateMoodAverages, compareMoods} from '@domain/insights/moodAverages';
 import {MIN_MOOD_DAY_COUNT} from '@domain/insights/moodPatterns';
 import {type ConnectionPeriod, getPeriodRange} from '@domain/insights/periods';
@@ -25,6 +25,6 @@ export async function loadConnections(
     moodsBelowMinimum: moodTotals
       .map(({mood, dates}) => ({mood, dayCount: dates.length}))
       .filter(({dayCount}) => dayCount < MIN_MOOD_DAY_COUNT),
-    unconvertedCount: countUnconverted(moodTotals),
+    unconvertedCount: sumUnconvertedCounts(moodTotals),
   };
 }

@@ -1,8 +1,9 @@
 import type {Queries} from '@db/repository';
 import {addCalendarDays} from '@domain/dates/calendarDate';
 import {getMonthRange, offsetMonth, toCalendarMonth} from '@domain/dates/calendarMonth';
+import {sumUnconvertedCounts} from '@domain/expenses/totals';
 import {listTrendingBills, summarizeWaste} from '@domain/insights/billFindings';
-import {BILL_PAYMENTS_KEY, countUnconverted, sumTotals} from '@domain/insights/breakdown';
+import {BILL_PAYMENTS_KEY, sumTotals} from '@domain/insights/breakdown';
 import {findComparisonRange, getElapsedRange} from '@domain/insights/monthSeries';
 import {
   calculateTypicalDay,
@@ -93,7 +94,7 @@ export async function loadInsights(
     range,
     dailyTotals,
     total: sumTotals(dailyTotals),
-    unconvertedCount: countUnconverted(dailyTotals),
+    unconvertedCount: sumUnconvertedCounts(dailyTotals),
     estimate: isCurrentMonth ? await readMonthEstimate(services, bills, today) : null,
     previousMonth: await readPreviousMonth(
       repository,

@@ -1,6 +1,7 @@
 import {getMonthRange} from '@domain/dates/calendarMonth';
 import {EMPTY_TOTAL} from '@domain/expenses/totals';
 import type {JournalDay} from '@domain/journal/journalDay';
+import {compareText} from '@domain/text';
 import type {CalendarDate, CalendarMonth} from '@domain/types';
 import type {Services} from '@services/Services';
 
@@ -24,5 +25,5 @@ export async function loadJournalMonth(
       ...partialDay,
     });
   }
-  return [...daysByDate.values()].sort((first, second) => (first.date < second.date ? 1 : -1));
+  return [...daysByDate.values()].sort((first, second) => compareText(second.date, first.date));
 }

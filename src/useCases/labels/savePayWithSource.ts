@@ -4,13 +4,15 @@ import {normalizeText} from '@domain/text';
 import type {PayWithSource} from '@domain/types';
 import type {Services} from '@services/Services';
 
+import {runWrite} from '../writeContext';
+
 type PayWithSourceInput = Pick<PayWithSource, 'id' | 'name' | 'type'> & {archived?: boolean};
 
 export function savePayWithSource(
-  {repository, clock}: Services,
+  services: Services,
   input: PayWithSourceInput,
 ): Promise<PayWithSource> {
-  return repository.runTransaction(async queries => {
+  return runWrite(services, async ({queries, now}) => {
     const previousSource = await queries.payWithSources.findById(input.id);
     const source: PayWithSource = {
       id: input.id,
@@ -18,7 +20,7 @@ export function savePayWithSource(
       normalizedName: normalizeText(input.name),
       type: input.type,
       archived: input.archived ?? previousSource?.archived ?? false,
-      ...createEditStamp(clock.now(), previousSource),
+      ...createEditStamp(now, previousSource),
     };
     await queries.payWithSources.save(source);
     return source;

@@ -1,6 +1,6 @@
 import type {Queries} from '@db/repository';
 import {assertValidHomeAmount, convertToHomeCurrency} from '@domain/money/conversion';
-import type {ReportProgress} from '@domain/progress';
+import {ignoreProgress, type ReportProgress} from '@domain/progress';
 import type {CurrencyCode} from '@domain/types';
 
 const BATCH_ROW_COUNT = 500;
@@ -12,12 +12,12 @@ const BATCH_ROW_COUNT = 500;
 export async function reconvertExpenses(
   queries: Queries,
   homeCurrency: CurrencyCode,
-  reportProgress?: ReportProgress,
+  reportProgress: ReportProgress = ignoreProgress,
 ): Promise<void> {
   const ids = await queries.expenses.listIdsToConvert(homeCurrency);
   const rates = await queries.exchangeRates.getRateTable();
   for (let offset = 0; offset < ids.length; offset += BATCH_ROW_COUNT) {
-    await reportProgress?.(offset / ids.length);
+    await reportProgress(offset / ids.length);
     const expenses = await queries.expenses.listByIds(ids.slice(offset, offset + BATCH_ROW_COUNT));
     const changedExpenses = expenses.flatMap(expense => {
       const conversion = convertToHomeCurrency(expense, homeCurrency, rates);

@@ -9,7 +9,7 @@ export async function deleteUnusedPhotos(
   if (fileNames.length === 0) {
     return;
   }
-  // Committed first, so that no rollback can bring back a row whose photo is deleted.
+  // Committed first, so that no rollback can restore a row whose photo is deleted.
   await repository.receipts.deleteWithoutExpense();
   // A restore writes photos before it commits their rows. This transaction cannot overlap it.
   await repository.runTransaction(async ({receipts}) => {

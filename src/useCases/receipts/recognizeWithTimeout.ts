@@ -9,7 +9,7 @@ export async function recognizeWithTimeout(
   imageUri: string,
   signal: AbortSignal,
 ): Promise<RecognizedText> {
-  const recognition = new AbortController();
+  const abortController = new AbortController();
   let timer: ReturnType<typeof setTimeout> | undefined;
   const interruption = new Promise<never>((_resolve, reject) => {
     timer = setTimeout(
@@ -22,11 +22,11 @@ export async function recognizeWithTimeout(
   });
   try {
     return await Promise.race([
-      textRecognizer.recognize(imageUri, recognition.signal),
+      textRecognizer.recognize(imageUri, abortController.signal),
       interruption,
     ]);
   } finally {
     clearTimeout(timer);
-    recognition.abort();
+    abortController.abort();
   }
 }
