@@ -15,6 +15,17 @@ test('follows a clear pattern from Insights to its expenses', async ({app}) => {
   await app.expectText('Noodle Bar');
 });
 
+test('opens the expenses of a donut slice after scrolling', async ({app, page}) => {
+  await app.openApp(SAMPLE_SCENARIO);
+  await app.pressControl('Insights');
+  const donut = page.getByRole('figure');
+
+  await donut.evaluate(element => element.scrollIntoView({block: 'center'}));
+  await donut.click({position: {x: 122, y: 66}});
+
+  await expect(page.getByRole('heading', {name: 'Housing'})).toBeVisible();
+});
+
 test('clears the unread badge when every card is marked as read', async ({app}) => {
   await app.openApp(SAMPLE_SCENARIO);
 

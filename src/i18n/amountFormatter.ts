@@ -57,9 +57,30 @@ export function createAmountFormatter(locale: string, homeCurrency: CurrencyCode
     return whole + suffix;
   }
 
+  /** `$96` or `$2.2K` */
+  function formatCompactAmount(amount: DecimalString, currency = homeCurrency): string {
+    const roundedAmount = new Decimal(amount).toSignificantDigits(3);
+    const magnitude = MAGNITUDES.find(({divisor}) => roundedAmount.greaterThanOrEqualTo(divisor));
+    if (!magnitude) {
+      return formatWholeAmount(amount, currency);
+    }
+    const scaledAmount = new Decimal(amount).dividedBy(magnitude.divisor);
+    const decimalPlaces = scaledAmount.lessThan(10) ? 1 : 0;
+    const parts = formatParts(scaledAmount.toDecimalPlaces(decimalPlaces).toFixed(), currency);
+    return parts.whole + parts.fraction + magnitude.symbol + parts.suffix;
+  }
+
+  function getCurrencySymbol(currency = homeCurrency): string {
+    return formatWholeAmount('0', currency)
+      .replace(/\p{Nd}/u, '')
+      .trim();
+  }
+
   return {
     splitAmount,
     formatWholeAmount,
+    formatCompactAmount,
+    getCurrencySymbol,
 
     /** `$2,184.50` */
     formatAmount(amount: DecimalString, currency = homeCurrency): string {
@@ -67,17 +88,11 @@ export function createAmountFormatter(locale: string, homeCurrency: CurrencyCode
       return whole + fraction + suffix;
     },
 
-    /** `$96` or `$2.2K`, for calendar cells and chart labels. */
-    formatCompactAmount(amount: DecimalString, currency = homeCurrency): string {
-      const roundedAmount = new Decimal(amount).toSignificantDigits(3);
-      const magnitude = MAGNITUDES.find(({divisor}) => roundedAmount.greaterThanOrEqualTo(divisor));
-      if (!magnitude) {
-        return formatWholeAmount(amount, currency);
-      }
-      const scaledAmount = new Decimal(amount).dividedBy(magnitude.divisor);
-      const decimalPlaces = scaledAmount.lessThan(10) ? 1 : 0;
-      const parts = formatParts(scaledAmount.toDecimalPlaces(decimalPlaces).toFixed(), currency);
-      return parts.whole + parts.fraction + magnitude.symbol + parts.suffix;
+    /** The compact amount for a calendar cell or chart column. It omits a long symbol. */
+    formatNarrowAmount(amount: DecimalString, currency = homeCurrency): string {
+      const text = formatCompactAmount(amount, currency);
+      const symbol = getCurrencySymbol(currency);
+      return symbol.length > 1 ? text.replace(symbol, '').trim() : text;
     },
 
     /** Returns `amount` as the user would type it: no symbol, no grouping, the locale's separator. */
@@ -85,14 +100,13 @@ export function createAmountFormatter(locale: string, homeCurrency: CurrencyCode
       return formatNumber(0.5, {}).includes(',') ? amount.replace('.', ',') : amount;
     },
 
-    getCurrencySymbol: (currency = homeCurrency): string =>
-      formatWholeAmount('0', currency)
-        .replace(/\p{Nd}/u, '')
-        .trim(),
-
     formatInteger: (value: number): string => formatNumber(value, {}),
 
-    /** `0.25` is `25%`. */
-    formatPercent: (fraction: number): string => formatNumber(fraction, {style: 'percent'}),
+    /** `0.25` is `25%`. A positive `fraction` that would round to `0%` is `<1%`. */
+    formatPercent(fraction: number): string {
+      return fraction > 0 && fraction < 0.005
+        ? `<${formatNumber(0.01, {style: 'percent'})}`
+        : formatNumber(fraction, {style: 'percent'});
+    },
   };
 }

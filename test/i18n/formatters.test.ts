@@ -23,6 +23,21 @@ describe('amounts', () => {
     expect(createAmountFormatter('en-US', 'USD').formatCompactAmount(amount)).toBe(expectedText);
   });
 
+  it.each([
+    ['USD', '$2.2K'],
+    ['CHF', '2.2K'],
+  ])('formats a narrow amount in %s as %s', (currency, expectedText) => {
+    expect(createAmountFormatter('en-US', currency).formatNarrowAmount('2184')).toBe(expectedText);
+  });
+
+  it.each([
+    [0, '0%'],
+    [0.004, '<1%'],
+    [0.005, '1%'],
+  ])('formats the fraction %s as %s', (fraction, expectedText) => {
+    expect(createAmountFormatter('en-US', 'USD').formatPercent(fraction)).toBe(expectedText);
+  });
+
   it('prefills an input with the decimal separator of the locale', () => {
     expect(createAmountFormatter('es-ES', 'EUR').formatAmountInput('1234.50')).toBe('1234,50');
   });

@@ -14,16 +14,13 @@ interface AmountColumn extends Pick<ChartColumn, 'label' | 'isHighlighted'> {
 /** Returns the function that builds a chart column which opens the expenses behind its total. */
 export function useAmountColumn() {
   const navigation = useNavigation();
-  const {formatAmount, formatCompactAmount, getCurrencySymbol} = useFormatter();
-  const symbol = getCurrencySymbol();
+  const {formatAmount, formatNarrowAmount} = useFormatter();
   return function buildColumn({title, total, filter, ...column}: AmountColumn): ChartColumn {
-    const compactText = formatCompactAmount(total);
     return {
       ...column,
       key: title,
       value: Number(total),
-      // A column has room for a symbol of one character only.
-      valueText: symbol.length > 1 ? compactText.replace(symbol, '').trim() : compactText,
+      valueText: formatNarrowAmount(total),
       accessibilityLabel: `${title}, ${formatAmount(total)}`,
       onPress: () => navigation.navigate('ExpenseList', {title, filter}),
     };

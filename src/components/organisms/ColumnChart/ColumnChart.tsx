@@ -18,7 +18,7 @@ export interface ChartColumn {
   key: string;
   /** Sets the height of the bar only. Not negative. */
   value: number;
-  /** Shown above the bar. Keep it short, as `formatCompactAmount` does. */
+  /** Shown above the bar. Keep it short, as `formatNarrowAmount` does. */
   valueText: string;
   /** Shown below the bar. */
   label: string;

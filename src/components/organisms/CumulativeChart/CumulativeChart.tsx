@@ -14,8 +14,8 @@ const PLOT_HEIGHT = 88;
 /** Excludes the space that LineChart reserves for axis labels of its own. */
 const CHART_HEIGHT = PLOT_HEIGHT + 12;
 const MARKER_RADIUS = 6;
-/** Coordinates are in dp above the axis. The highest leaves room for the marker. */
-const MAX_COORDINATE = PLOT_HEIGHT - MARKER_RADIUS;
+/** Coordinates are in dp above the axis. They leave room for the marker at both extremes. */
+const COORDINATE_RANGE = PLOT_HEIGHT - 2 * MARKER_RADIUS;
 const PROJECTION_DASHES = [2, 6];
 const AXIS_LABEL_WIDTH = 52;
 
@@ -34,7 +34,8 @@ function buildPoints(
   endTotal: DecimalString,
   dayCount: number,
 ) {
-  const toCoordinate = (total: DecimalString) => calculateShare(total, endTotal) * MAX_COORDINATE;
+  const toCoordinate = (total: DecimalString) =>
+    MARKER_RADIUS + calculateShare(total, endTotal) * COORDINATE_RANGE;
   const coordinates = runningTotals.map(toCoordinate);
   const lastCoordinate = coordinates.at(-1) ?? 0;
   const remainingDayCount = dayCount - coordinates.length;

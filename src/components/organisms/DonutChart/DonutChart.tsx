@@ -7,11 +7,15 @@ import type {DecimalString} from '@domain/types';
 import {useFormatter} from '@i18n/FormatterProvider';
 import {useTheme} from '@theme/ThemeProvider';
 import type {ReactNode} from 'react';
-import {StyleSheet, useWindowDimensions, View} from 'react-native';
+import {type GestureResponderEvent, StyleSheet, useWindowDimensions, View} from 'react-native';
 import {PieChart} from 'react-native-gifted-charts';
+
+import {findSliceIndex} from './findSliceIndex';
 
 const RADIUS = 66;
 const INNER_RADIUS = 47;
+/** The touchable ring is wider than the drawn one. */
+const INNER_TOUCH_RADIUS = RADIUS - SIZES.touchTarget;
 const SLICE_GAP = 3;
 const MIN_LEGEND_WIDTH = 160;
 /** A longer amount is abbreviated, as in $2.2M. */
@@ -37,6 +41,20 @@ export function DonutChart({slices, accessibilityLabel}: DonutChartProps) {
   const {fontScale} = useWindowDimensions();
   const {formatAmount, formatWholeAmount, formatCompactAmount} = useFormatter();
   const total = sumTotals(slices);
+  const segments = slices.map(slice => ({
+    value: calculateShare(slice.total, total),
+    color: slice.color,
+  }));
+
+  function pressSlice({nativeEvent}: GestureResponderEvent) {
+    const x = nativeEvent.locationX - RADIUS;
+    const y = nativeEvent.locationY - RADIUS;
+    const distance = Math.hypot(x, y);
+    if (distance >= INNER_TOUCH_RADIUS && distance <= RADIUS) {
+      const shares = segments.map(({value}) => value);
+      slices[findSliceIndex(shares, x, y)]?.onPress();
+    }
+  }
 
   function formatShortAmount(amount: DecimalString): string {
     const text = formatWholeAmount(amount);
@@ -48,11 +66,7 @@ export function DonutChart({slices, accessibilityLabel}: DonutChartProps) {
       <View accessible role="figure" aria-label={`${accessibilityLabel}, ${formatAmount(total)}`}>
         <PieChart
           donut
-          data={slices.map(slice => ({
-            value: calculateShare(slice.total, total),
-            color: slice.color,
-            onPress: slice.onPress,
-          }))}
+          data={segments}
           radius={RADIUS}
           innerRadius={INNER_RADIUS}
           innerCircleColor={colors.surface}
@@ -60,7 +74,10 @@ export function DonutChart({slices, accessibilityLabel}: DonutChartProps) {
           strokeWidth={SLICE_GAP}
           strokeColor={colors.surface}
         />
-        <View style={[StyleSheet.absoluteFill, styles.center]}>
+        <View
+          onStartShouldSetResponder={() => true}
+          onResponderRelease={pressSlice}
+          style={[StyleSheet.absoluteFill, styles.touchLayer]}>
           <AppText variant="section" maxFontSizeMultiplier={COMPACT_FONT_SCALE}>
             {formatShortAmount(total)}
           </AppText>
@@ -94,7 +111,7 @@ const styles = StyleSheet.create({
     columnGap: 14,
     rowGap: 8,
   },
-  center: {alignItems: 'center', justifyContent: 'center', pointerEvents: 'none'},
+  touchLayer: {alignItems: 'center', justifyContent: 'center', pointerEvents: 'box-only'},
   legend: {flexGrow: 1, flexShrink: 1},
   legendRow: {flexDirection: 'row', alignItems: 'center', gap: 8, minHeight: SIZES.touchTarget},
   legendLabel: {flex: 1},

@@ -28,7 +28,7 @@ export function TrendCard({overview}: {overview: BillOverview}) {
     return {
       key: id,
       value: Number(amount),
-      valueText: formatter.formatCompactAmount(amount, bill.currency),
+      valueText: formatter.formatNarrowAmount(amount, bill.currency),
       label: occurrenceName.short,
       isHighlighted: index === recentPayments.length - 1,
       accessibilityLabel: `${occurrenceName.long}, ${formatter.formatAmount(amount, bill.currency)}`,

@@ -11,9 +11,6 @@ import {useTheme} from '@theme/ThemeProvider';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 
-/** A longer amount is shown without its currency symbol. */
-const MAX_AMOUNT_LENGTH = 5;
-
 interface CalendarCellProps {
   date: CalendarDate;
   today: CalendarDate;
@@ -24,7 +21,7 @@ interface CalendarCellProps {
 export function CalendarCell({date, today, day, onPress}: CalendarCellProps) {
   const {t} = useTranslation();
   const {colors, isDark} = useTheme();
-  const {formatAmount, formatCompactAmount, formatDate, getCurrencySymbol} = useFormatter();
+  const {formatAmount, formatNarrowAmount, formatDate} = useFormatter();
 
   if (date > today && !day) {
     return (
@@ -42,7 +39,7 @@ export function CalendarCell({date, today, day, onPress}: CalendarCellProps) {
   }
 
   const total = day?.expenseCount ? day.total : null;
-  const amountText = total ? formatCompactAmount(total) : '–';
+  const amountText = total ? formatNarrowAmount(total) : '–';
   const description = [
     formatDate(date, 'weekdayDayMonth'),
     day?.mood && t(`moods.names.${day.mood}`),
@@ -72,9 +69,7 @@ export function CalendarCell({date, today, day, onPress}: CalendarCellProps) {
           numberOfLines={1}
           adjustsFontSizeToFit
           maxFontSizeMultiplier={COMPACT_FONT_SCALE}>
-          {amountText.length > MAX_AMOUNT_LENGTH
-            ? amountText.replace(getCurrencySymbol(), '').trim()
-            : amountText}
+          {amountText}
         </AppText>
       </View>
     </Touchable>
