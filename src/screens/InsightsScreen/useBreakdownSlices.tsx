@@ -3,6 +3,7 @@ import {IconTile} from '@components/atoms/IconTile';
 import {MoodFace} from '@components/atoms/MoodFace';
 import type {DonutSlice} from '@components/organisms/DonutChart';
 import {getCategoryColor, MOOD_COLORS} from '@constants/colors';
+import {getKindIcon} from '@constants/kindIcons';
 import {
   BILL_PAYMENTS_KEY,
   type BreakdownGroup,
@@ -15,7 +16,6 @@ import type {IconDefinition} from '@fortawesome/fontawesome-svg-core';
 import {faEllipsis} from '@fortawesome/free-solid-svg-icons/faEllipsis';
 import {faFileInvoice} from '@fortawesome/free-solid-svg-icons/faFileInvoice';
 import {faMinus} from '@fortawesome/free-solid-svg-icons/faMinus';
-import {faTag} from '@fortawesome/free-solid-svg-icons/faTag';
 import {useLabels} from '@hooks/useLabels';
 import {useNavigation} from '@react-navigation/native';
 import {useTheme} from '@theme/ThemeProvider';
@@ -71,7 +71,11 @@ export function useBreakdownSlices(
       const index = kinds.findIndex(({id}) => id === key);
       const kind = kinds[index];
       return kind
-        ? buildAppearance(kind.name, faTag, KIND_COLOR_KEYS[index % KIND_COLOR_KEYS.length])
+        ? buildAppearance(
+            kind.name,
+            getKindIcon(kind.id),
+            KIND_COLOR_KEYS[index % KIND_COLOR_KEYS.length],
+          )
         : buildAppearance(t('insights.breakdown.noKind'), faMinus);
     },
   };

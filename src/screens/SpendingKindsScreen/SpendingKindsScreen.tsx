@@ -1,11 +1,8 @@
 import {IconTile} from '@components/atoms/IconTile';
 import {Sheet} from '@components/organisms/Sheet';
+import {getKindIcon} from '@constants/kindIcons';
 import type {SpendingKind} from '@domain/types';
-import type {IconDefinition} from '@fortawesome/fontawesome-svg-core';
-import {faBolt} from '@fortawesome/free-solid-svg-icons/faBolt';
-import {faCircleCheck} from '@fortawesome/free-solid-svg-icons/faCircleCheck';
 import {faGift} from '@fortawesome/free-solid-svg-icons/faGift';
-import {faHeart} from '@fortawesome/free-solid-svg-icons/faHeart';
 import {faIceCream} from '@fortawesome/free-solid-svg-icons/faIceCream';
 import {faTag} from '@fortawesome/free-solid-svg-icons/faTag';
 import {useItemSheet} from '@hooks/useItemSheet';
@@ -14,14 +11,6 @@ import {LabelListLayout} from '@screens/partials/LabelListLayout';
 import {useTranslation} from 'react-i18next';
 
 import {SpendingKindForm} from './partials/SpendingKindForm';
-
-const BUILT_IN_KIND_ICONS: Record<string, IconDefinition> = {
-  need: faCircleCheck,
-  want: faHeart,
-  treat: faIceCream,
-  impulse: faBolt,
-  gift: faGift,
-};
 
 export function SpendingKindsScreen() {
   const {t} = useTranslation();
@@ -38,7 +27,7 @@ export function SpendingKindsScreen() {
         illustration: {center: faTag, sideIcons: [faIceCream, faGift]},
       }}
       addAction={{label: t('labels.spendingKind.add'), onPress: sheet.showItem}}
-      renderTile={kind => <IconTile icon={BUILT_IN_KIND_ICONS[kind.id] ?? faTag} />}
+      renderTile={kind => <IconTile icon={getKindIcon(kind.id)} />}
       onSelect={sheet.showItem}>
       <Sheet
         isVisible={sheet.isVisible}

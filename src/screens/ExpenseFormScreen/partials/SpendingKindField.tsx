@@ -1,6 +1,9 @@
+import {IconTile} from '@components/atoms/IconTile';
 import {FormRow} from '@components/molecules/FormRow';
 import {OptionSheet} from '@components/organisms/OptionSheet';
+import {getKindIcon} from '@constants/kindIcons';
 import {filterSelectable} from '@domain/labels';
+import {faMinus} from '@fortawesome/free-solid-svg-icons/faMinus';
 import {faTag} from '@fortawesome/free-solid-svg-icons/faTag';
 import {useLabels} from '@hooks/useLabels';
 import {useVisibility} from '@hooks/useVisibility';
@@ -13,7 +16,11 @@ export function SpendingKindField() {
   const {kinds} = useLabels();
   const sheet = useVisibility();
   const [kindId, setKindId] = useExpenseField('kindId');
-  const options = filterSelectable(kinds, kindId).map(({id, name}) => ({value: id, label: name}));
+  const options = filterSelectable(kinds, kindId).map(({id, name}) => ({
+    value: id,
+    label: name,
+    leading: <IconTile icon={getKindIcon(id)} />,
+  }));
   return (
     <>
       <FormRow
@@ -27,7 +34,10 @@ export function SpendingKindField() {
         isVisible={sheet.isVisible}
         onClose={sheet.hide}
         title={t('labels.kind')}
-        options={[...options, {value: null, label: t('common.none')}]}
+        options={[
+          ...options,
+          {value: null, label: t('common.none'), leading: <IconTile icon={faMinus} />},
+        ]}
         selectedValue={kindId}
         onSelect={setKindId}
       />
