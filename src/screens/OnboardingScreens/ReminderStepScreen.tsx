@@ -19,6 +19,7 @@ import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 
+import {ReminderPreview} from './partials/ReminderPreview';
 import {StepLayout} from './partials/StepLayout';
 
 export function ReminderStepScreen() {
@@ -53,6 +54,7 @@ export function ReminderStepScreen() {
         <Illustration center={faBell} sideIcons={[faPenNib, faMoon]} />
         <FormRow icon={faClock} label={timeLabel} value={formatTime(time)} onPress={changeTime} />
       </Card>
+      <ReminderPreview />
       {pickerElement}
     </StepLayout>
   );
@@ -77,5 +79,5 @@ function useOnboardingCompletion() {
 }
 
 const styles = StyleSheet.create({
-  card: {gap: 24, paddingTop: 36, paddingBottom: 6},
+  card: {gap: 12, paddingTop: 28, paddingBottom: 6},
 });

@@ -3,13 +3,13 @@ import {StyleSheet, useWindowDimensions, View} from 'react-native';
 
 import {ExampleRow, EXAMPLES} from './ExampleRow';
 
-/** On a shorter screen the three cards would push the headline out of view. */
+/** On a shorter screen, or with larger text, the three cards would push the headline out of view. */
 const MIN_FULL_WINDOW_HEIGHT = 700;
 
 /** The illustration of the welcome screen. */
 export function ExampleCards() {
-  const {height} = useWindowDimensions();
-  const examples = height < MIN_FULL_WINDOW_HEIGHT ? EXAMPLES.slice(0, 1) : EXAMPLES;
+  const {height, fontScale} = useWindowDimensions();
+  const examples = height / fontScale < MIN_FULL_WINDOW_HEIGHT ? EXAMPLES.slice(0, 1) : EXAMPLES;
   return (
     <View aria-hidden style={styles.container}>
       {examples.map(example => (

@@ -1,6 +1,7 @@
 import {AppText} from '@components/atoms/AppText';
 import {ProgressBar} from '@components/atoms/ProgressBar';
 import {StackScreenLayout} from '@components/templates/StackScreenLayout';
+import {COMPACT_FONT_SCALE} from '@constants/typography';
 import type {PropsWithChildren, ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
@@ -27,7 +28,10 @@ export function StepLayout({stepNumber, message, children, ...layoutProps}: Step
   );
   return (
     <StackScreenLayout headerAction={progress} {...layoutProps}>
-      <AppText color="textSecondary" style={styles.message}>
+      <AppText
+        color="textSecondary"
+        maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+        style={styles.message}>
         {message}
       </AppText>
       {children}

@@ -17,9 +17,7 @@ export function ThemePreview() {
   const total = sumAmounts(EXAMPLES.map(example => example.amount)).toFixed();
   return (
     <View aria-hidden style={[styles.frame, {borderColor: colors.chartMuted}]}>
-      <SummaryCard
-        label={t('onboarding.theme.preview')}
-        accessory={<MoodFace mood="calm" size={28} />}>
+      <SummaryCard label={t('onboarding.preview')} accessory={<MoodFace mood="calm" size={28} />}>
         <AmountText variant="amount" color="onBrand" amount={total} />
       </SummaryCard>
       <RowGroup>
