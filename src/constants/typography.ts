@@ -37,10 +37,13 @@ export const TEXT_STYLES = {
 
 export type TextVariant = keyof typeof TEXT_STYLES;
 
-/** The font scale limit for text in a fixed-width cell, such as a tab, a grid tile or a chart. */
+/** The font scale limit for text in a fixed space, such as a header, tab, grid tile or chart. */
 export const COMPACT_FONT_SCALE = 1.25;
 
-/** Body text doubles with the system font size. Headings, already large, grow less. */
+const MAX_FONT_SCALE = 2;
+
+/** Body text doubles with the system font size. Larger text grows less, but never ends smaller. */
 export function getMaxFontScale(variant: TextVariant): number {
-  return TEXT_STYLES[variant].fontSize > 20 ? COMPACT_FONT_SCALE : 2;
+  const sizeRatio = TEXT_STYLES.section.fontSize / TEXT_STYLES[variant].fontSize;
+  return Math.max(COMPACT_FONT_SCALE, MAX_FONT_SCALE * Math.min(1, sizeRatio));
 }

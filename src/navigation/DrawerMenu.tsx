@@ -4,6 +4,7 @@ import {CountBadge} from '@components/atoms/CountBadge';
 import {Icon} from '@components/atoms/Icon';
 import {IconTile} from '@components/atoms/IconTile';
 import {Touchable} from '@components/atoms/Touchable';
+import {COMPACT_FONT_SCALE} from '@constants/typography';
 import {faCircleNodes} from '@fortawesome/free-solid-svg-icons/faCircleNodes';
 import {faDatabase} from '@fortawesome/free-solid-svg-icons/faDatabase';
 import {faGear} from '@fortawesome/free-solid-svg-icons/faGear';
@@ -18,6 +19,8 @@ import {ScrollView, StatusBar, StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
 const MENU_PADDING = 24;
+/** At a larger scale, a one-word destination is wider than the drawer. */
+const DESTINATION_FONT_SCALE = 1.6;
 
 const DESTINATIONS = [
   {routeName: 'Connections', icon: faCircleNodes},
@@ -51,10 +54,13 @@ export function DrawerMenu({navigation}: DrawerContentComponentProps) {
       <View style={[styles.row, styles.brand]}>
         <AppLogo size={48} />
         <View style={styles.fill}>
-          <AppText variant="title" color="onBrand">
+          <AppText variant="title" color="onBrand" maxFontSizeMultiplier={COMPACT_FONT_SCALE}>
             {t('common.appName')}
           </AppText>
-          <AppText variant="caption" color="onBrandMuted">
+          <AppText
+            variant="caption"
+            color="onBrandMuted"
+            maxFontSizeMultiplier={COMPACT_FONT_SCALE}>
             {t('navigation.tagline')}
           </AppText>
         </View>
@@ -71,7 +77,11 @@ export function DrawerMenu({navigation}: DrawerContentComponentProps) {
           onPress={() => openDestination(routeName)}
           style={[styles.row, styles.destination]}>
           <IconTile icon={icon} tint={colors.accent} size={40} />
-          <AppText variant="row" color="onBrand" style={styles.fill}>
+          <AppText
+            variant="row"
+            color="onBrand"
+            maxFontSizeMultiplier={DESTINATION_FONT_SCALE}
+            style={styles.fill}>
             {t(`navigation.drawer.${routeName}`)}
           </AppText>
           {routeName === 'InsightInbox' && <CountBadge count={inboxBadge.unreadCount} />}

@@ -1,7 +1,7 @@
 import {SPACING} from '@constants/layout';
 import {StyleSheet} from 'react-native';
 
-/** The space below the last item of a screen. It clears the overlap of the tab bar. */
+/** The space below the last item of a screen. It clears the tab bar's overlap or the home bar. */
 export const CONTENT_BOTTOM_PADDING = 60;
 
 export const contentStyles = StyleSheet.create({

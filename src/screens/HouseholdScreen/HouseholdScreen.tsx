@@ -1,6 +1,7 @@
 import {Chip} from '@components/atoms/Chip';
 import {QueryView} from '@components/organisms/QueryView';
 import {StackScreenLayout} from '@components/templates/StackScreenLayout';
+import {COMPACT_FONT_SCALE} from '@constants/typography';
 import {capitalizeText} from '@domain/text';
 import {faChevronDown} from '@fortawesome/free-solid-svg-icons/faChevronDown';
 import {useMonthPicker} from '@hooks/useMonthPicker';
@@ -8,7 +9,6 @@ import {useFormatter} from '@i18n/FormatterProvider';
 import type {RootScreenProps} from '@navigation/types';
 import {useLoadHouseholdQuery} from '@store/endpoints/householdEndpoints';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
 
 import {HouseholdFooter} from './partials/HouseholdFooter';
 import {HouseholdOverview} from './partials/HouseholdOverview';
@@ -37,14 +37,13 @@ export function HouseholdScreen({navigation}: RootScreenProps<'Household'>) {
         key={month}
         title={t('navigation.drawer.Household')}
         headerAction={
-          <View style={styles.monthChip}>
-            <Chip
-              label={`${capitalizeText(formatMonth(month, 'shortMonth'))} ${month.slice(0, 4)}`}
-              accessibilityLabel={t('household.chooseMonth', {month: monthTitle})}
-              trailingIcon={faChevronDown}
-              onPress={openMonthSheet}
-            />
-          </View>
+          <Chip
+            label={`${capitalizeText(formatMonth(month, 'shortMonth'))} ${month.slice(0, 4)}`}
+            accessibilityLabel={t('household.chooseMonth', {month: monthTitle})}
+            trailingIcon={faChevronDown}
+            maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+            onPress={openMonthSheet}
+          />
         }
         footer={
           hasReceivedSummary && <HouseholdFooter onShare={openSharing} onImport={pickSummary} />
@@ -71,7 +70,3 @@ export function HouseholdScreen({navigation}: RootScreenProps<'Household'>) {
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  monthChip: {maxWidth: '42%'},
-});

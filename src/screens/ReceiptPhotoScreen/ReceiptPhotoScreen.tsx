@@ -1,11 +1,9 @@
 import {AppText} from '@components/atoms/AppText';
 import {ErrorText} from '@components/molecules/ErrorText';
 import {StackScreenLayout} from '@components/templates/StackScreenLayout';
-import {SPACING} from '@constants/layout';
 import type {RootScreenProps} from '@navigation/types';
 import {useEffect, useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet} from 'react-native';
 
 import {ZoomablePhoto} from './partials/ZoomablePhoto';
 
@@ -16,22 +14,21 @@ export function ReceiptPhotoScreen({navigation, route}: RootScreenProps<'Receipt
   // From iOS 26 a swipe anywhere goes back by default, which would interrupt panning.
   useEffect(() => navigation.setOptions({fullScreenGestureEnabled: false}), [navigation]);
 
+  const zoomHint = (
+    <AppText variant="caption" color="textSecondary" align="center">
+      {t('receipts.photo.zoomHint')}
+    </AppText>
+  );
   return (
-    <StackScreenLayout title={t('receipts.photo.title')} isScrollable={false}>
+    <StackScreenLayout
+      title={t('receipts.photo.title')}
+      isScrollable={false}
+      footer={!hasLoadError && zoomHint}>
       {hasLoadError ? (
         <ErrorText message={t('receipts.photo.missing')} />
       ) : (
-        <>
-          <ZoomablePhoto fileName={route.params.fileName} onError={() => setHasLoadError(true)} />
-          <AppText variant="caption" color="textSecondary" align="center" style={styles.hint}>
-            {t('receipts.photo.zoomHint')}
-          </AppText>
-        </>
+        <ZoomablePhoto fileName={route.params.fileName} onError={() => setHasLoadError(true)} />
       )}
     </StackScreenLayout>
   );
 }
-
-const styles = StyleSheet.create({
-  hint: {marginBottom: SPACING.gutter},
-});

@@ -1,5 +1,6 @@
 import type {ColorToken} from '@constants/colors';
 import {RADII, SIZES} from '@constants/layout';
+import {getMaxFontScale} from '@constants/typography';
 import type {IconDefinition} from '@fortawesome/fontawesome-svg-core';
 import {useTheme} from '@theme/ThemeProvider';
 import type {ReactNode} from 'react';
@@ -29,6 +30,7 @@ export interface ChipProps extends Pick<TouchableProps, 'onPress' | 'role' | 'ar
   leading?: ReactNode;
   trailingIcon?: IconDefinition;
   accessibilityLabel?: string;
+  maxFontSizeMultiplier?: number;
 }
 
 export function Chip({
@@ -39,6 +41,7 @@ export function Chip({
   leading,
   trailingIcon,
   accessibilityLabel = label,
+  maxFontSizeMultiplier = getMaxFontScale('control'),
   ...touchableProps
 }: ChipProps) {
   const {colors} = useTheme();
@@ -51,7 +54,12 @@ export function Chip({
       <View style={[styles.chip, fillStyle, leading !== undefined && styles.withLeading]}>
         {leading}
         {icon && <Icon icon={icon} size={13} color={palette.icon} />}
-        <AppText variant="control" color={palette.text} numberOfLines={1} style={styles.label}>
+        <AppText
+          variant="control"
+          color={palette.text}
+          numberOfLines={1}
+          maxFontSizeMultiplier={maxFontSizeMultiplier}
+          style={styles.label}>
           {label}
         </AppText>
         {detail !== undefined && (
@@ -79,6 +87,7 @@ const styles = StyleSheet.create({
     minHeight: SIZES.chip,
     minWidth: SIZES.touchTarget,
     paddingHorizontal: 14,
+    paddingVertical: 3,
     borderRadius: RADII.chip,
   },
   withLeading: {paddingLeft: 8},

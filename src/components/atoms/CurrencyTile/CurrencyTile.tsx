@@ -1,4 +1,5 @@
 import {RADII, SIZES} from '@constants/layout';
+import {COMPACT_FONT_SCALE} from '@constants/typography';
 import type {CurrencyCode} from '@domain/types';
 import {useTheme} from '@theme/ThemeProvider';
 import {StyleSheet, View} from 'react-native';
@@ -9,7 +10,7 @@ export function CurrencyTile({currency}: {currency: CurrencyCode}) {
   const {colors} = useTheme();
   return (
     <View style={[styles.tile, {backgroundColor: colors.surfaceMuted}]}>
-      <AppText variant="tag" color="link">
+      <AppText variant="tag" color="link" maxFontSizeMultiplier={COMPACT_FONT_SCALE}>
         {currency}
       </AppText>
     </View>

@@ -3,12 +3,13 @@ import {Icon} from '@components/atoms/Icon';
 import {Touchable} from '@components/atoms/Touchable';
 import {RADII, SIZES} from '@constants/layout';
 import {type Tone, TONES} from '@constants/tones';
+import {TEXT_STYLES} from '@constants/typography';
 import type {IconDefinition} from '@fortawesome/fontawesome-svg-core';
 import {faCircleExclamation} from '@fortawesome/free-solid-svg-icons/faCircleExclamation';
 import {faCircleInfo} from '@fortawesome/free-solid-svg-icons/faCircleInfo';
 import {faLightbulb} from '@fortawesome/free-solid-svg-icons/faLightbulb';
 import {useTheme} from '@theme/ThemeProvider';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
 
 const TONE_ICONS = {positive: faLightbulb, notice: faCircleExclamation, neutral: faCircleInfo};
 
@@ -27,10 +28,11 @@ export function Callout({
   action,
 }: CalloutProps) {
   const {colors} = useTheme();
+  const {fontScale} = useWindowDimensions();
   const {background, foreground} = TONES[tone];
   return (
     <View style={[styles.callout, {backgroundColor: colors[background]}]}>
-      <View style={styles.icon}>
+      <View style={[styles.icon, {height: TEXT_STYLES.bodySmall.lineHeight * fontScale}]}>
         <Icon icon={icon} size={15} color={foreground} />
       </View>
       <View style={styles.content}>
@@ -57,7 +59,7 @@ const styles = StyleSheet.create({
     paddingVertical: 12,
     borderRadius: RADII.control,
   },
-  icon: {paddingTop: 3},
+  icon: {justifyContent: 'center'},
   content: {flex: 1},
   action: {
     justifyContent: 'center',

@@ -3,7 +3,10 @@ import {Icon} from '@components/atoms/Icon';
 import {Touchable} from '@components/atoms/Touchable';
 import type {IconDefinition} from '@fortawesome/fontawesome-svg-core';
 import {faChevronRight} from '@fortawesome/free-solid-svg-icons/faChevronRight';
-import {StyleSheet} from 'react-native';
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
+
+/** The value moves below the label when it would leave the label less than this. */
+const MIN_LABEL_WIDTH = 80;
 
 interface FormRowProps {
   icon: IconDefinition;
@@ -16,6 +19,7 @@ interface FormRowProps {
 
 /** A row of a RowGroup that shows a value and opens its picker or screen. */
 export function FormRow({icon, label, value, placeholder, onPress}: FormRowProps) {
+  const {fontScale} = useWindowDimensions();
   const displayedValue = value ?? placeholder;
   return (
     <Touchable
@@ -23,17 +27,18 @@ export function FormRow({icon, label, value, placeholder, onPress}: FormRowProps
       onPress={onPress}
       style={styles.row}>
       <Icon icon={icon} color="textSecondary" />
-      <AppText variant="row" style={styles.label}>
-        {label}
-      </AppText>
-      <AppText
-        variant={value ? 'control' : 'bodySmall'}
-        color={value ? 'link' : 'textSecondary'}
-        align="right"
-        numberOfLines={2}
-        style={styles.value}>
-        {displayedValue}
-      </AppText>
+      <View style={styles.texts}>
+        <AppText variant="row" style={[styles.label, {flexBasis: MIN_LABEL_WIDTH * fontScale}]}>
+          {label}
+        </AppText>
+        <AppText
+          variant={value ? 'control' : 'bodySmall'}
+          color={value ? 'link' : 'textSecondary'}
+          numberOfLines={2}
+          style={styles.value}>
+          {displayedValue}
+        </AppText>
+      </View>
       <Icon icon={faChevronRight} size={12} color="textSecondary" />
     </Touchable>
   );
@@ -41,6 +46,7 @@ export function FormRow({icon, label, value, placeholder, onPress}: FormRowProps
 
 const styles = StyleSheet.create({
   row: {flexDirection: 'row', alignItems: 'center', gap: 12, minHeight: 52, paddingVertical: 8},
-  label: {flex: 1},
-  value: {maxWidth: '45%'},
+  texts: {flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 10},
+  label: {flexGrow: 1},
+  value: {maxWidth: '100%'},
 });

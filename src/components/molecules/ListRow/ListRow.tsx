@@ -6,6 +6,7 @@ import {StyleSheet, useWindowDimensions, View} from 'react-native';
 
 /** `trailing` moves to a line of its own when it would leave the texts less than this. */
 const MIN_TEXT_WIDTH = 80;
+const TITLE_LINE_COUNT = 2;
 
 interface ListRowProps extends Pick<TouchableProps, 'role' | 'aria-checked'> {
   title: string;
@@ -34,7 +35,7 @@ export function ListRow({
     <>
       {leading}
       <View style={[styles.texts, {flexBasis: MIN_TEXT_WIDTH * fontScale}]}>
-        <AppText variant="row" numberOfLines={2}>
+        <AppText variant="row" numberOfLines={Math.ceil(TITLE_LINE_COUNT * fontScale)}>
           {title}
         </AppText>
         {subtitle !== undefined && (

@@ -1,7 +1,10 @@
 import {AppText} from '@components/atoms/AppText';
 import {Touchable} from '@components/atoms/Touchable';
 import {SIZES} from '@constants/layout';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
+
+/** `detail` and `action` move below the title when they would leave it less than this. */
+const MIN_TITLE_WIDTH = 105;
 
 interface SectionHeaderProps {
   title: string;
@@ -11,13 +14,17 @@ interface SectionHeaderProps {
 }
 
 export function SectionHeader({title, detail, action}: SectionHeaderProps) {
+  const {fontScale} = useWindowDimensions();
   return (
     <View style={styles.header}>
-      <AppText role="heading" variant="section" style={styles.title}>
+      <AppText
+        role="heading"
+        variant="section"
+        style={[styles.title, {flexBasis: MIN_TITLE_WIDTH * fontScale}]}>
         {title}
       </AppText>
       {detail !== undefined && (
-        <AppText variant="control" color="textSecondary" align="right" style={styles.detail}>
+        <AppText variant="control" color="textSecondary" style={styles.detail}>
           {detail}
         </AppText>
       )}
@@ -27,7 +34,7 @@ export function SectionHeader({title, detail, action}: SectionHeaderProps) {
           accessibilityHint={title}
           onPress={action.onPress}
           style={styles.action}>
-          <AppText variant="control" color="link" align="right">
+          <AppText variant="control" color="link">
             {action.label}
           </AppText>
         </Touchable>
@@ -39,19 +46,21 @@ export function SectionHeader({title, detail, action}: SectionHeaderProps) {
 const styles = StyleSheet.create({
   header: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
-    gap: 12,
+    alignContent: 'center',
+    columnGap: 12,
     minHeight: SIZES.touchTarget,
     marginTop: -4,
     marginBottom: -12,
     paddingHorizontal: 4,
   },
-  title: {flex: 1},
-  detail: {maxWidth: '55%'},
+  title: {flexGrow: 1, paddingVertical: 6},
+  detail: {maxWidth: '100%', paddingVertical: 6},
   action: {
     justifyContent: 'center',
     minWidth: SIZES.touchTarget,
     minHeight: SIZES.touchTarget,
-    maxWidth: '50%',
+    maxWidth: '100%',
   },
 });

@@ -2,7 +2,7 @@ import {AppText} from '@components/atoms/AppText';
 import {Touchable} from '@components/atoms/Touchable';
 import {RADII, SIZES} from '@constants/layout';
 import {useTheme} from '@theme/ThemeProvider';
-import {ScrollView, StyleSheet, View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 
 interface SegmentedControlProps<Value> {
   options: readonly {value: Value; label: string}[];
@@ -10,7 +10,7 @@ interface SegmentedControlProps<Value> {
   onSelect(value: NoInfer<Value>): void;
 }
 
-/** Scrolls sideways when its labels do not fit, as with large text. */
+/** Wraps onto further lines when its labels do not fit, as with large text. */
 export function SegmentedControl<Value extends string | number>({
   options,
   selectedValue,
@@ -18,42 +18,36 @@ export function SegmentedControl<Value extends string | number>({
 }: SegmentedControlProps<Value>) {
   const {colors} = useTheme();
   return (
-    <View style={[styles.track, {backgroundColor: colors.surfaceMuted}]}>
-      <ScrollView
-        horizontal
-        alwaysBounceHorizontal={false}
-        keyboardShouldPersistTaps="handled"
-        showsHorizontalScrollIndicator={false}
-        contentContainerStyle={styles.content}>
-        <View role="radiogroup" style={styles.content}>
-          {options.map(({value, label}) => {
-            const isSelected = value === selectedValue;
-            return (
-              <Touchable
-                key={value}
-                role="radio"
-                aria-label={label}
-                aria-checked={isSelected}
-                onPress={() => onSelect(value)}
-                style={styles.touchTarget}>
-                <View
-                  style={[styles.segment, isSelected && {backgroundColor: colors.surfaceSelected}]}>
-                  <AppText variant="control" color={isSelected ? 'textPrimary' : 'textSecondary'}>
-                    {label}
-                  </AppText>
-                </View>
-              </Touchable>
-            );
-          })}
-        </View>
-      </ScrollView>
+    <View role="radiogroup" style={[styles.track, {backgroundColor: colors.surfaceMuted}]}>
+      {options.map(({value, label}) => {
+        const isSelected = value === selectedValue;
+        return (
+          <Touchable
+            key={value}
+            role="radio"
+            aria-label={label}
+            aria-checked={isSelected}
+            onPress={() => onSelect(value)}
+            style={styles.touchTarget}>
+            <View style={[styles.segment, isSelected && {backgroundColor: colors.surfaceSelected}]}>
+              <AppText variant="control" color={isSelected ? 'textPrimary' : 'textSecondary'}>
+                {label}
+              </AppText>
+            </View>
+          </Touchable>
+        );
+      })}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  track: {overflow: 'hidden', paddingHorizontal: 4, borderRadius: RADII.control},
-  content: {flexDirection: 'row', flexGrow: 1},
+  track: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    paddingHorizontal: 4,
+    borderRadius: RADII.control,
+  },
   touchTarget: {
     flexGrow: 1,
     minWidth: SIZES.touchTarget,

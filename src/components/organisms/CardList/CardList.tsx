@@ -30,8 +30,13 @@ export function CardList<Item>({
       data={items}
       keyExtractor={getKey}
       renderItem={({item}) => <View style={styles.item}>{renderItem(item)}</View>}
-      ListHeaderComponent={header}
-      ListHeaderComponentStyle={styles.item}
+      ListHeaderComponent={
+        <View style={styles.header}>
+          {header}
+          {/* Adds the gap below the header only when the header renders something. */}
+          <View />
+        </View>
+      }
       ListFooterComponent={footer}
       onEndReached={onEndReached}
       onEndReachedThreshold={1}
@@ -45,6 +50,7 @@ export function CardList<Item>({
 }
 
 const styles = StyleSheet.create({
+  header: {gap: SPACING.cardGap},
   item: {gap: SPACING.cardGap, paddingBottom: SPACING.cardGap},
   content: {paddingBottom: CONTENT_BOTTOM_PADDING},
 });

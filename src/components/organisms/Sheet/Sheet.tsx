@@ -1,6 +1,7 @@
 import {AppText} from '@components/atoms/AppText';
 import {IconButton} from '@components/atoms/IconButton';
 import {RADII, SPACING} from '@constants/layout';
+import {COMPACT_FONT_SCALE} from '@constants/typography';
 import {faXmark} from '@fortawesome/free-solid-svg-icons/faXmark';
 import {useTheme} from '@theme/ThemeProvider';
 import {type PropsWithChildren, type ReactNode, useState} from 'react';
@@ -75,11 +76,18 @@ function SheetPanel({title, subtitle, isTall, onClose, children}: Omit<SheetProp
           <View style={[styles.handle, {backgroundColor: colors.chartMuted}]} />
           <View style={styles.header}>
             <View style={styles.titles}>
-              <AppText role="heading" variant="title" numberOfLines={2}>
+              <AppText
+                role="heading"
+                variant="title"
+                numberOfLines={2}
+                maxFontSizeMultiplier={COMPACT_FONT_SCALE}>
                 {title}
               </AppText>
               {subtitle !== undefined && (
-                <AppText variant="bodySmall" color="textSecondary">
+                <AppText
+                  variant="bodySmall"
+                  color="textSecondary"
+                  maxFontSizeMultiplier={COMPACT_FONT_SCALE}>
                   {subtitle}
                 </AppText>
               )}
@@ -127,7 +135,7 @@ const styles = StyleSheet.create({
   tallPanel: {flex: 1},
   handle: {alignSelf: 'center', width: 40, height: 4, marginTop: 10, borderRadius: 2},
   header: {flexDirection: 'row', gap: 8, marginTop: 8, marginRight: -12, marginBottom: 8},
-  titles: {flex: 1, gap: 2, paddingTop: 8, paddingBottom: 4},
+  titles: {flex: 1, gap: 2, paddingVertical: 8},
   scrollView: {marginHorizontal: -SHEET_PADDING},
   body: {gap: SPACING.cardGap, paddingHorizontal: SHEET_PADDING, paddingBottom: 4},
   footer: {gap: 8, paddingTop: SPACING.cardGap},

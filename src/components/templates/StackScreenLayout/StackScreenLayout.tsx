@@ -2,6 +2,7 @@ import {AppText} from '@components/atoms/AppText';
 import {IconButton} from '@components/atoms/IconButton';
 import {useToastClearance} from '@components/organisms/Toast';
 import {SPACING} from '@constants/layout';
+import {COMPACT_FONT_SCALE} from '@constants/typography';
 import {faChevronLeft} from '@fortawesome/free-solid-svg-icons/faChevronLeft';
 import {faXmark} from '@fortawesome/free-solid-svg-icons/faXmark';
 import {useIsFocused, useNavigation} from '@react-navigation/native';
@@ -21,7 +22,7 @@ interface StackScreenLayoutProps extends PropsWithChildren {
   headerAction?: ReactNode;
   /** The primary buttons. They stay above the keyboard. */
   footer?: ReactNode;
-  /** False when `children` hold a list that scrolls by itself. */
+  /** False when `children` hold a list that scrolls by itself and clears the bottom inset. */
   isScrollable?: boolean;
 }
 
@@ -50,7 +51,12 @@ export function StackScreenLayout({
           accessibilityLabel={isForm ? t('common.close') : t('common.back')}
           onPress={navigation.goBack}
         />
-        <AppText role="heading" variant="title" numberOfLines={2} style={styles.title}>
+        <AppText
+          role="heading"
+          variant="title"
+          numberOfLines={2}
+          maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+          style={styles.title}>
           {title}
         </AppText>
         {headerAction}
@@ -66,9 +72,7 @@ export function StackScreenLayout({
           {children}
         </KeyboardAwareScrollView>
       ) : (
-        <View style={[contentStyles.staticContent, {paddingBottom: contentBottomInset}]}>
-          {children}
-        </View>
+        <View style={contentStyles.staticContent}>{children}</View>
       )}
       {footer ? (
         <KeyboardStickyView offset={{opened: insets.bottom}}>

@@ -1,8 +1,8 @@
 import {Button} from '@components/atoms/Button';
+import {ButtonPair} from '@components/molecules/ButtonPair';
 import type {Bill} from '@domain/types';
 import {faCheck} from '@fortawesome/free-solid-svg-icons/faCheck';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
 
 import {useBillActions} from '../useBillActions';
 
@@ -13,25 +13,9 @@ export function BillFooter({bill, onMarkPaid}: {bill: Bill; onMarkPaid(bill: Bil
     return <Button label={t('bills.detail.reactivate')} onPress={reactivateBill} />;
   }
   return (
-    <View style={styles.buttons}>
-      <Button
-        variant="surface"
-        label={t('bills.skip.action')}
-        onPress={requestSkip}
-        style={styles.skip}
-      />
-      <Button
-        icon={faCheck}
-        label={t('bills.pay.action')}
-        onPress={() => onMarkPaid(bill)}
-        style={styles.markPaid}
-      />
-    </View>
+    <ButtonPair
+      secondary={{label: t('bills.skip.action'), onPress: requestSkip}}
+      primary={{icon: faCheck, label: t('bills.pay.action'), onPress: () => onMarkPaid(bill)}}
+    />
   );
 }
-
-const styles = StyleSheet.create({
-  buttons: {flexDirection: 'row', gap: 8},
-  skip: {flexGrow: 1},
-  markPaid: {flexGrow: 4, flexShrink: 1},
-});

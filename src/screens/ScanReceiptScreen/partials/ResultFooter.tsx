@@ -1,7 +1,6 @@
-import {Button} from '@components/atoms/Button';
+import {ButtonPair} from '@components/molecules/ButtonPair';
 import type {ReceiptPhotoPicker} from '@hooks/useReceiptPhotoPicker';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
 
 export interface ResultActions {
   picker: ReceiptPhotoPicker;
@@ -16,26 +15,13 @@ export function ResultFooter({
   const {t} = useTranslation();
   const {pickPhoto, isPicking, latestSource} = picker;
   return (
-    <View style={styles.row}>
-      <Button
-        variant="surface"
-        label={t(`receipts.retake.${latestSource}`)}
-        isBusy={isPicking}
-        onPress={() => pickPhoto(latestSource)}
-        style={styles.secondaryButton}
-      />
-      <Button
-        label={continueLabel}
-        isDisabled={isPicking}
-        onPress={onContinue}
-        style={styles.primaryButton}
-      />
-    </View>
+    <ButtonPair
+      secondary={{
+        label: t(`receipts.retake.${latestSource}`),
+        isBusy: isPicking,
+        onPress: () => pickPhoto(latestSource),
+      }}
+      primary={{label: continueLabel, isDisabled: isPicking, onPress: onContinue}}
+    />
   );
 }
-
-const styles = StyleSheet.create({
-  row: {flexDirection: 'row', flexWrap: 'wrap', gap: 8},
-  secondaryButton: {flexGrow: 1},
-  primaryButton: {flexGrow: 3, flexShrink: 1},
-});

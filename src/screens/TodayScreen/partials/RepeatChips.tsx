@@ -4,7 +4,9 @@ import type {FrequentPurchase} from '@domain/expenses/expenseInput';
 import {faArrowRotateRight} from '@fortawesome/free-solid-svg-icons/faArrowRotateRight';
 import {useFormatter} from '@i18n/FormatterProvider';
 import {useTranslation} from 'react-i18next';
-import {ScrollView, StyleSheet, View} from 'react-native';
+import {ScrollView, StyleSheet, useWindowDimensions, View} from 'react-native';
+
+const MAX_CHIP_WIDTH = 280;
 
 interface RepeatChipsProps {
   purchases: readonly FrequentPurchase[];
@@ -14,6 +16,7 @@ interface RepeatChipsProps {
 export function RepeatChips({purchases, onSelect}: RepeatChipsProps) {
   const {t} = useTranslation();
   const {formatAmount} = useFormatter();
+  const {fontScale} = useWindowDimensions();
   if (purchases.length === 0) {
     return null;
   }
@@ -27,7 +30,9 @@ export function RepeatChips({purchases, onSelect}: RepeatChipsProps) {
         const {merchant} = purchase;
         const amount = formatAmount(purchase.amount, purchase.currency);
         return (
-          <View key={`${merchant} ${purchase.amount} ${purchase.currency}`} style={styles.chip}>
+          <View
+            key={`${merchant} ${purchase.amount} ${purchase.currency}`}
+            style={{maxWidth: MAX_CHIP_WIDTH * fontScale}}>
             <Chip
               icon={faArrowRotateRight}
               label={merchant}
@@ -45,5 +50,4 @@ export function RepeatChips({purchases, onSelect}: RepeatChipsProps) {
 const styles = StyleSheet.create({
   scrollView: {flexGrow: 0, marginHorizontal: -SPACING.gutter, marginVertical: -4},
   content: {gap: 8, paddingHorizontal: SPACING.gutter},
-  chip: {maxWidth: 280},
 });
