@@ -10,7 +10,9 @@ async function openConnection() {
   return connection;
 }
 
-const createFirstTable = executor => executor.execute('CREATE TABLE first (id TEXT)');
+function createFirstTable(executor) {
+  return executor.execute('CREATE TABLE first (id TEXT)');
+}
 
 async function createSecondTableAndReject(executor) {
   await executor.execute('CREATE TABLE second (id TEXT)');

@@ -2,7 +2,7 @@ import {openNodeSqlDriver} from '../../dev/node/nodeSqlDriver';
 
 const WRITE_STATEMENT = /^\s*(INSERT|UPDATE|DELETE|CREATE|DROP)/;
 
-/** Real SQLite in memory. It records each statement and can be told to reject some. */
+/** Real SQLite in memory. It records each statement and rejects the selected ones. */
 export async function createFakeDatabase() {
   const sqlite = await openNodeSqlDriver();
   const statements = [];
@@ -24,6 +24,9 @@ export async function createFakeDatabase() {
     rejectWrites(acceptedWriteCount = 0) {
       let writeCount = 0;
       shouldReject = sql => WRITE_STATEMENT.test(sql) && ++writeCount > acceptedWriteCount;
+    },
+    rejectCommits() {
+      shouldReject = sql => sql === 'COMMIT';
     },
     rejectAllStatements() {
       shouldReject = () => true;

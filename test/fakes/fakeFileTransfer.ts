@@ -11,6 +11,7 @@ export function createFakeFileTransfer({temporaryFiles}) {
 
   return {
     exportedFiles,
+    getLastExportedText: () => exportedFiles.at(-1).bytes.toString(),
     /** Sets the file that the picker returns. `content` is a string or a Buffer. */
     setPickedFile(name, content) {
       pickedFile = {name, blob: new Blob([content])};

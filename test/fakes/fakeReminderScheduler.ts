@@ -1,4 +1,4 @@
-/** Records the pending reminders. `permission` is what the system answers. */
+/** Records the pending reminders. `permission` is the result of both permission calls. */
 export function createFakeReminderScheduler() {
   const listeners = new Set();
   const scheduler = {

@@ -18,7 +18,7 @@ beforeEach(async () => {
 it.each([
   ['CSV export', exportText],
   ['household summary', exportSummaryText],
-])('hands over no partial %s', async (_name, exportFile) => {
+])('exports no partial %s', async (_name, exportFile) => {
   services.fileStorage.appendBase64 = () => Promise.reject(new Error('ENOSPC'));
   const initialState = await readStoredState(services);
 

@@ -69,7 +69,11 @@ export const userActions = fc.oneof(
     async (services, model, {id, isUndone}) => {
       if (model.expenses.has(id)) {
         const expense = await deleteExpense(services, id);
-        await (isUndone ? restoreExpense(services, expense) : model.expenses.delete(id));
+        if (isUndone) {
+          await restoreExpense(services, expense);
+        } else {
+          model.expenses.delete(id);
+        }
       }
     },
   ),
@@ -78,7 +82,9 @@ export const userActions = fc.oneof(
   ),
   defineAction('deleteMood', {date: dates}, async (services, _model, {date}) => {
     const [latestEntry] = await listMoodEntries(services, date);
-    await (latestEntry && deleteMood(services, latestEntry.id));
+    if (latestEntry) {
+      await deleteMood(services, latestEntry.id);
+    }
   }),
   defineAction('saveJournalText', {date: dates, text: fc.string()}, (services, _model, input) =>
     saveJournalText(services, input),
@@ -106,11 +112,12 @@ export const userActions = fc.oneof(
       model.expenses.set(id, {amount, rate: '1', localDate: date, categoryId: 'other'});
     },
   ),
-  defineAction(
-    'deleteBill',
-    {billId: billIds},
-    (services, model, {billId}) => model.billIds.delete(billId) && deleteBill(services, billId),
-  ),
+  defineAction('deleteBill', {billId: billIds}, async (services, model, {billId}) => {
+    if (model.billIds.has(billId)) {
+      await deleteBill(services, billId);
+      model.billIds.delete(billId);
+    }
+  }),
   defineAction(
     'removeCategory',
     {categoryId: categoryIds},
@@ -118,7 +125,9 @@ export const userActions = fc.oneof(
       await removeCategory(services, {categoryId, replacementId: 'other'});
       model.deletedCategoryIds.add(categoryId);
       for (const expense of model.expenses.values()) {
-        expense.categoryId = expense.categoryId === categoryId ? 'other' : expense.categoryId;
+        if (expense.categoryId === categoryId) {
+          expense.categoryId = 'other';
+        }
       }
     },
   ),
@@ -128,7 +137,9 @@ export const userActions = fc.oneof(
     async (services, model, {rate}) => {
       await saveManualRate(services, {currency: 'EUR', rate});
       model.euroRate = rate;
-      model.expenses.forEach(expense => (expense.rate ??= rate));
+      for (const expense of model.expenses.values()) {
+        expense.rate ??= rate;
+      }
     },
   ),
   defineAction('removeRate', {}, async (services, model) => {

@@ -5,6 +5,7 @@ import {readStoredState} from '../support/backupBuilders';
 import {addExpenses, addMood, TEST_DATE} from '../support/builders';
 import {createTestServices} from '../support/createTestServices';
 import {buildStatement} from '../support/csvBuilders';
+import {readStateAfterEachRejectedWrite} from '../support/writeFaults';
 
 const CSV_TEXT = buildStatement(
   '2026-10-01,Rent,-900.00,Housing,Current',
@@ -17,20 +18,6 @@ const WRITE_OPERATIONS = {
   ...SETTINGS_OPERATIONS,
   ...createBulkOperations(CSV_TEXT),
 };
-
-/** Rejects the first write of the call, then the second, and so on until the call resolves. */
-async function readStateAfterEachRejectedWrite(services, runCall) {
-  const states = [];
-  while (true) {
-    services.database.rejectWrites(states.length);
-    const [{status, reason}] = await Promise.allSettled([runCall()]);
-    if (status === 'fulfilled') {
-      return states;
-    }
-    expect(reason.message).toContain('SQLITE_IOERR');
-    states.push(await readStoredState(services));
-  }
-}
 
 it.each(Object.entries(WRITE_OPERATIONS))(
   '%s changes nothing when any of its writes is rejected',

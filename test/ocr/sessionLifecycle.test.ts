@@ -33,20 +33,23 @@ function createFakePipeline() {
   };
 }
 
-describe('inference sessions', () => {
-  it('are not created before the first scan', () => {
+describe('createTextRecognizer', () => {
+  it('creates no session before the first scan', () => {
     expect(createFakePipeline().createSession).not.toHaveBeenCalled();
   });
 
-  it.each(['crop', 'detection', 'recognition'])('releases %s after a scan', async modelName => {
-    const {sessions, recognizer} = createFakePipeline();
+  it.each(['crop', 'detection', 'recognition'])(
+    'releases the %s session after a scan',
+    async modelName => {
+      const {sessions, recognizer} = createFakePipeline();
 
-    await recognizer.recognize('receipt.jpg');
+      await recognizer.recognize('receipt.jpg');
 
-    expect(sessions[modelName].release).toHaveBeenCalledTimes(1);
-  });
+      expect(sessions[modelName].release).toHaveBeenCalledTimes(1);
+    },
+  );
 
-  it('are released when inference fails', async () => {
+  it('releases the session when inference fails', async () => {
     const {sessions, recognizer} = createFakePipeline();
     sessions.detection.run.mockRejectedValue(new Error('out of memory'));
 
@@ -55,7 +58,7 @@ describe('inference sessions', () => {
     expect(sessions.detection.release).toHaveBeenCalledTimes(1);
   });
 
-  it('read no further box after the signal is aborted', async () => {
+  it('reads no further box after the signal is aborted', async () => {
     const {sessions, recognizer} = createFakePipeline();
     const controller = new AbortController();
     sessions.recognition.run.mockImplementation(async () => {

@@ -26,7 +26,7 @@ export function startExport(services, overrides = {}) {
 
 export async function exportArchive(services) {
   await startExport(services);
-  return services.fileTransfer.exportedFiles.at(-1).bytes.toString();
+  return services.fileTransfer.getLastExportedText();
 }
 
 async function buildImportRequest({fileTransfer}, content, overrides) {

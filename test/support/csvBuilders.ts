@@ -50,7 +50,7 @@ export function undoImport(services, csvImport) {
 
 export async function exportText(services, range = {}) {
   await exportCsv(services, {range, method: 'saveFile', reportProgress: ignoreProgress});
-  return services.fileTransfer.exportedFiles.at(-1).bytes.toString();
+  return services.fileTransfer.getLastExportedText();
 }
 
 /** Returns every expense, oldest first. */

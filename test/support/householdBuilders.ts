@@ -52,7 +52,7 @@ export function saveSelection(services, overrides = {}) {
 export async function exportSummaryText(services, month = TEST_MONTH) {
   const {summary} = await loadOwnSummary(services, month);
   await exportSummary(services, {summary, method: 'shareFile'});
-  return services.fileTransfer.exportedFiles.at(-1).bytes.toString();
+  return services.fileTransfer.getLastExportedText();
 }
 
 export function importSummaryText(services, text) {

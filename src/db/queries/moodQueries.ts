@@ -23,8 +23,7 @@ export function createMoodQueries(executor: SqlExecutor) {
     /** Returns the latest mood of each day in `range` that has one, in date order. */
     listDailyMoods: ({startDate, endDate}: DateRange) =>
       executor.selectAll<Pick<MoodEntry, 'date' | 'mood'>>(
-        `SELECT date,
-          ${buildLatestMoodSql('mood', 'days.date')} AS mood
+        `SELECT date, ${buildLatestMoodSql('mood', 'days.date')} AS mood
         FROM moodEntries AS days WHERE date BETWEEN ? AND ? GROUP BY date`,
         [startDate, endDate],
       ),

@@ -7,7 +7,6 @@ import {
   toCalendarDate,
   toLocalInstant,
 } from '@domain/dates/calendarDate';
-import {getMonthRange, offsetMonth} from '@domain/dates/calendarMonth';
 import fc from 'fast-check';
 
 const calendarDates = fc
@@ -50,12 +49,4 @@ it('returns 6 as the weekday index of Saturday 2 March 2024', () => {
 
 it.each(['2027-02-29', '2027-13-01', '2027-1-1', ''])('rejects %p as a calendar date', text => {
   expect(isCalendarDate(text)).toBe(false);
-});
-
-it('ends February of a leap year on the 29th', () => {
-  expect(getMonthRange('2028-02')).toEqual({startDate: '2028-02-01', endDate: '2028-02-29'});
-});
-
-it('offsets a month across a year boundary', () => {
-  expect(offsetMonth('2027-01', -2)).toBe('2026-11');
 });

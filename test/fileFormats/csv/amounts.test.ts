@@ -62,7 +62,7 @@ describe('decimal separator', () => {
     expect(listAmounts(await readAmounts(['1.450', '8,6']))).toEqual(['1450.00', '8.60']);
   });
 
-  it('asks when no row proves a separator', async () => {
+  it('reports an ambiguity when no row proves a separator', async () => {
     expect((await readAmounts(['13', '1.450'])).ambiguities).toEqual([
       {option: 'decimalSeparator', assumedValue: ',', lineNumber: 3, exampleValue: '1.450'},
     ]);
@@ -81,11 +81,11 @@ describe('decimal separator', () => {
 });
 
 describe('spending sign', () => {
-  it('does not ask when all amounts have one sign', async () => {
+  it('reports no ambiguity when all amounts have one sign', async () => {
     expect((await readAmounts(['5', '6'])).ambiguities).toEqual([]);
   });
 
-  it('asks when an unknown format has both signs', async () => {
+  it('reports an ambiguity when an unknown format has both signs', async () => {
     expect((await readAmounts(['900', '-6'])).ambiguities).toEqual([
       {option: 'spendingSign', assumedValue: 'negative', lineNumber: 3, exampleValue: '-6'},
     ]);
@@ -144,7 +144,7 @@ describe('currency', () => {
     expect((await readAmounts([amount])).expenseRows).toMatchObject([{amount: '5.00', currency}]);
   });
 
-  it('asks when the only symbol is shared by several currencies', async () => {
+  it('reports an ambiguity when the only symbol is shared by several currencies', async () => {
     expect(await readLines(['Date,Amount', '2024-01-31,$5'])).toMatchObject({
       expenseRows: [{currency: null}],
       ambiguities: [{option: 'currency', lineNumber: 2, exampleValue: '5.00'}],

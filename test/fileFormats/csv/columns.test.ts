@@ -30,7 +30,7 @@ describe('header synonyms', () => {
 describe('manual mapping', () => {
   const FINNISH_LINES = ['Tiliote', 'Päivä;Saaja;Määrä', '31.01.2024;Kiosk;4,50'];
 
-  it('asks for each required column that is unknown', async () => {
+  it('reports an ambiguity for each required column that is unknown', async () => {
     expect((await readLines(FINNISH_LINES)).ambiguities).toMatchObject([
       {option: 'columnMapping', field: 'date', lineNumber: 3},
       {option: 'columnMapping', field: 'amount', lineNumber: 3},
@@ -61,7 +61,7 @@ describe('manual mapping', () => {
     expect(listAmounts(result)).toEqual(['5.00', '6.00']);
   });
 
-  it('asks when several columns could be the amount', async () => {
+  it('reports an ambiguity when several columns could be the amount', async () => {
     const result = await readLines(['Date,Price,Quantity,Total', '2024-01-31,2,3,6']);
 
     expect(result.ambiguities).toMatchObject([{option: 'columnMapping', field: 'amount'}]);

@@ -74,7 +74,7 @@ describe('date order', () => {
     ]);
   });
 
-  it('asks when no row proves an order, and assumes the shorter date range', async () => {
+  it('reports an ambiguity when no row proves an order, and assumes the shorter date range', async () => {
     const result = await readDates(['01/01/2024', '01/02/2024', '01/03/2024']);
 
     expect(result.ambiguities).toEqual([
@@ -82,13 +82,13 @@ describe('date order', () => {
     ]);
   });
 
-  it('asks when rows prove both orders', async () => {
+  it('reports an ambiguity when rows prove both orders', async () => {
     const result = await readDates(['13/01/2024', '01/14/2024']);
 
     expect(result.ambiguities).toMatchObject([{option: 'dateOrder'}]);
   });
 
-  it('does not ask when both orders give the same dates', async () => {
+  it('reports no ambiguity when both orders give the same dates', async () => {
     expect((await readDates(['03/03/2024'])).ambiguities).toEqual([]);
   });
 

@@ -66,7 +66,7 @@ describe('round trip', () => {
     },
   );
 
-  it('reads 1.235 BHD at midnight without a question', async () => {
+  it('reads 1.235 BHD at midnight without an ambiguity', async () => {
     const fields = {amount: '1.235', currency: 'BHD', localTime: '00:00'};
 
     expect(await exportAndRead([[buildExportRow(fields)]])).toMatchObject({

@@ -8,13 +8,15 @@ import fc from 'fast-check';
 import {editExpense, storeReceipt, writeText} from '../../support/backupBuilders';
 import {addExpense, addMood} from '../../support/builders';
 
-/** Few dates, so that the actions of two journals often meet on one. */
+/** Few dates, so that the actions of two journals often conflict. */
 const DATES = ['2027-01-20', '2027-01-21'];
 
 /** Calls `runAction` with the id of the row that `rowIndex` selects, unless the table is empty. */
 async function applyToRow(table, rowIndex, runAction) {
   const rows = await table.listAll();
-  return rows.length > 0 && runAction(rows[rowIndex % rows.length].id);
+  if (rows.length > 0) {
+    await runAction(rows[rowIndex % rows.length].id);
+  }
 }
 
 const ACTIONS = {
@@ -46,7 +48,7 @@ const ACTIONS = {
   moveText: services => moveJournalEntry(services, {sourceDate: DATES[0], targetDate: DATES[1]}),
 };
 
-/** Something that a user does in one journal. */
+/** The name of one of ACTIONS, with its input. */
 export const actionArbitrary = fc.record({
   name: fc.constantFrom(...Object.keys(ACTIONS), 'addExpense', 'writeText', 'writeText'),
   date: fc.constantFrom(...DATES),

@@ -86,7 +86,7 @@ describe('two entries for one date', () => {
     expect(await findEntry(first)).toMatchObject({syncState: 'pending'});
   });
 
-  it('are not merged again after the user tidies the text', async () => {
+  it('are not merged again after the user edits the text', async () => {
     await importSecondIntoFirst();
     await writeText(first, 'All day');
 
@@ -195,7 +195,7 @@ describe('one entry in two journals', () => {
     expect(await readTextsAfterExchange()).toEqual(['Evening', 'Evening']);
   });
 
-  it('gives way to an entry written after its deletion', async () => {
+  it('is replaced by an entry written after its deletion', async () => {
     await deleteJournalEntry(second, TEST_DATE);
     await writeText(second, 'Evening');
 

@@ -73,7 +73,7 @@ describe('two versions of a row', () => {
 });
 
 describe('a deletion', () => {
-  it('reaches the other journal', async () => {
+  it('propagates to the other journal', async () => {
     await deleteExpense(first, EXPENSE_ID);
 
     expect(await readAfterExchange(findExpense)).toEqual([null, null]);
@@ -111,7 +111,7 @@ describe('an archive from before a deletion', () => {
     expect(countsByTable.expenses).toEqual({added: 0, updated: 0, removed: 0, deletedLocally: 1});
   });
 
-  it('brings back neither the row nor its photo, even after a restore on a new phone', async () => {
+  it('restores neither the row nor its photo, even after a restore on a new phone', async () => {
     const clone = await cloneJournal(first);
 
     await importArchive(clone, olderArchive);
@@ -119,7 +119,7 @@ describe('an archive from before a deletion', () => {
     expect([await findExpense(clone), clone.fileStorage.photos.size]).toEqual([null, 0]);
   });
 
-  it('brings back the row and its photo on request', async () => {
+  it('restores the row and its photo on request', async () => {
     await importArchive(first, olderArchive, {shouldRestoreDeleted: true});
 
     expect([await findExpense(first), first.fileStorage.photos.size]).toMatchObject([
@@ -191,7 +191,7 @@ describe('a row deleted in one journal and used in the other', () => {
   });
 });
 
-it('files an expense under Other when its category is in neither journal', async () => {
+it('assigns an expense to Other when its category is in neither journal', async () => {
   const archive = editFirstRow(await exportArchive(first), 'expenses', {categoryId: 'unknown'});
 
   expect(await findExpense(await restoreArchive(archive))).toMatchObject({categoryId: 'other'});

@@ -49,7 +49,7 @@ function assertForEveryHistory(checkJournals) {
   );
 }
 
-/** Returns what the user can see: the rows without their bookkeeping, and the photos. */
+/** Returns the rows without `updatedAt` and `syncState`, and the photos. */
 async function readContent(services) {
   await cleanUpPhotos(services);
   const {expenses, moodEntries, journalEntries, receipts, categories, exchangeRates, dailyTotals} =

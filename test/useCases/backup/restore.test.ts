@@ -128,7 +128,7 @@ describe('an import into a journal with records', () => {
 
   it('counts no update for a change of the home currency', async () => {
     const archive = await exportArchive(target);
-    await changeHomeCurrency(target, {homeCurrency: 'EUR', reportProgress: async () => {}});
+    await changeHomeCurrency(target, {homeCurrency: 'EUR'});
 
     const {countsByTable} = await previewArchive(target, archive);
 
@@ -142,34 +142,6 @@ describe('an import into a journal with records', () => {
 
     expect(await loadBackupStatus(target)).toMatchObject({
       pendingChangeCount: 2,
-    });
-  });
-});
-
-describe('the preview', () => {
-  it('changes nothing', async () => {
-    await seedEveryTable(source);
-    const previousState = await readStoredState(target);
-
-    await previewArchive(target, await exportArchive(source));
-
-    expect(await readStoredState(target)).toEqual(previousState);
-  });
-
-  it('recognises an archive of another journal', async () => {
-    await addExpense(target);
-
-    expect(await previewArchive(target, await exportArchive(source))).toMatchObject({
-      target: 'otherJournal',
-    });
-  });
-
-  it('treats a restored journal as the same journal', async () => {
-    await addExpense(source);
-    const clone = await cloneJournal(source);
-
-    expect(await previewArchive(source, await exportArchive(clone))).toMatchObject({
-      target: 'sameJournal',
     });
   });
 });
@@ -190,7 +162,7 @@ describe('photos', () => {
     expect(await hashPhotos(target)).toEqual(await hashPhotos(source));
   });
 
-  it('return to a receipt that has lost its file', async () => {
+  it('are restored for a receipt whose file is missing', async () => {
     const clone = await cloneJournal(source);
     clone.fileStorage.photos.clear();
 

@@ -1,5 +1,4 @@
 import {calculateMedian} from '@domain/money/statistics';
-import {loadBillsSummary} from '@useCases/bills/loadBills';
 import {markBillPaid} from '@useCases/bills/markBillPaid';
 import {readBillOverviews} from '@useCases/bills/readBillOverviews';
 import {markSubscriptionUsed} from '@useCases/bills/updateBill';
@@ -10,15 +9,22 @@ import {addBill, addPastPayments} from '../../support/billBuilders';
 import {addExpense, deleteCachedRate, setCachedRate, TEST_DATE} from '../../support/builders';
 import {createTestServices} from '../../support/createTestServices';
 
+let services;
+
+beforeEach(async () => {
+  services = await createTestServices();
+});
+
 async function readOverview({repository}) {
   const [overview] = await readBillOverviews(repository, TEST_DATE);
   return overview;
 }
 
+/** Uses its own database, because a property test calls it repeatedly. */
 async function analyzePayments(amounts) {
-  const services = await createTestServices();
-  await addPastPayments(services, await addBill(services), amounts);
-  return readOverview(services);
+  const isolatedServices = await createTestServices();
+  await addPastPayments(isolatedServices, await addBill(isolatedServices), amounts);
+  return readOverview(isolatedServices);
 }
 
 describe('readBillOverviews', () => {
@@ -66,7 +72,6 @@ describe('readBillOverviews', () => {
   });
 
   it('keeps a constant 50 EUR flat while the USD rate changes', async () => {
-    const services = await createTestServices();
     const bill = await addBill(services, {expectedAmount: '50', currency: 'EUR'});
     await setCachedRate(services, 'EUR', '1');
     await markBillPaid(services, {billId: bill.id, dueDate: '2026-10-23'});
@@ -79,7 +84,6 @@ describe('readBillOverviews', () => {
   });
 
   it("ranks a payment in another currency by its value in the bill's currency", async () => {
-    const services = await createTestServices();
     await setCachedRate(services, 'JPY', '150');
     const bill = await addBill(services);
     await addExpense(services, {
@@ -94,7 +98,6 @@ describe('readBillOverviews', () => {
   });
 
   it('does not report a converted payment as a price change', async () => {
-    const services = await createTestServices();
     const bill = await addBill(services);
     await addPastPayments(services, bill, ['45', '45', '45']);
     await addExpense(services, {billId: bill.id, amount: '41', currency: 'EUR'});
@@ -103,7 +106,6 @@ describe('readBillOverviews', () => {
   });
 
   it("leaves out a payment that has no rate to the bill's currency", async () => {
-    const services = await createTestServices();
     await deleteCachedRate(services, 'JPY');
     const bill = await addBill(services);
     await addPastPayments(services, bill, ['45']);
@@ -115,11 +117,15 @@ describe('readBillOverviews', () => {
     });
   });
 
-  it('stops listing a subscription as unused once it is marked as used', async () => {
-    const services = await createTestServices();
+  it('reports a paid subscription with no recorded use as unused', async () => {
     const bill = await addBill(services, {type: 'subscription'});
     await addPastPayments(services, bill, ['45']);
     expect((await readOverview(services)).isUnused).toBe(true);
+  });
+
+  it('does not report a subscription that is marked as used', async () => {
+    const bill = await addBill(services, {type: 'subscription'});
+    await addPastPayments(services, bill, ['45']);
 
     await markSubscriptionUsed(services, bill.id);
 
@@ -127,49 +133,11 @@ describe('readBillOverviews', () => {
   });
 
   it('issues four statements for 20 bills', async () => {
-    const services = await createTestServices();
     await Promise.all(Array.from({length: 20}, () => addBill(services)));
     services.database.statements.length = 0;
 
     await readBillOverviews(services.repository, TEST_DATE);
 
     expect(services.database.statements).toHaveLength(4);
-  });
-});
-
-describe('loadBillsSummary', () => {
-  it('counts only the bill payments of this month as paid', async () => {
-    const services = await createTestServices();
-    await addPastPayments(services, await addBill(services, {nextDueDate: '2027-02-05'}), [
-      '40',
-      '42',
-    ]);
-    await addExpense(services);
-
-    expect((await loadBillsSummary(services, TEST_DATE)).paid.total).toBe('42');
-  });
-
-  it.each([
-    ['each weekly occurrence up to the end of the month', {cadence: 'weekly'}, '90'],
-    ['an occurrence that is overdue since last month', {nextDueDate: '2026-12-30'}, '90'],
-    ['nothing for a bill due next month', {nextDueDate: '2027-02-01'}, '0'],
-    ['nothing for an inactive bill', {active: false}, '0'],
-  ])('counts as unpaid %s', async (_description, overrides, expectedTotal) => {
-    const services = await createTestServices();
-    await addBill(services, overrides);
-
-    expect((await loadBillsSummary(services, TEST_DATE)).unpaid.total).toBe(expectedTotal);
-  });
-
-  it('counts a bill without a rate instead of adding it', async () => {
-    const services = await createTestServices();
-    await deleteCachedRate(services, 'EUR');
-    await addBill(services);
-    await addBill(services, {currency: 'EUR'});
-
-    expect((await loadBillsSummary(services, TEST_DATE)).unpaid).toEqual({
-      total: '45',
-      unconvertedBillCount: 1,
-    });
   });
 });

@@ -61,7 +61,7 @@ describe('an existing bill', () => {
     expect(await services.repository.bills.listAll()).toMatchObject([{nextDueDate: '2027-01-01'}]);
   });
 
-  it('does not get a similar name with a distant amount', async () => {
+  it('is not linked to a row with a similar name and an amount outside the tolerance', async () => {
     await saveBill(services, RENT);
 
     expect(await planText(services, buildStatement('2027-01-02,Rent a Car,120.00'))).toMatchObject({
@@ -178,7 +178,7 @@ describe('a recurring payment', () => {
     ]);
   });
 
-  it('is not found in a weekly shop', async () => {
+  it('is not found in weekly purchases of varying amounts', async () => {
     const plan = await planText(
       services,
       buildStatement(

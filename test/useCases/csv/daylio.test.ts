@@ -17,11 +17,14 @@ beforeEach(async () => {
 });
 
 const DATE = '2027-01-13';
-const DIARY = buildDaylioFile(`${DATE},21:00,bad,Long meeting.`, `${DATE},08:00,good,Slept well.`);
+const DAYLIO_FILE = buildDaylioFile(
+  `${DATE},21:00,bad,Long meeting.`,
+  `${DATE},08:00,good,Slept well.`,
+);
 const STATEMENT = buildStatement(`${DATE},Metro,2.90`);
 
 it('maps mood names by their defaults', async () => {
-  await importText(services, DIARY);
+  await importText(services, DAYLIO_FILE);
 
   expect(await services.repository.moodEntries.listByDate(DATE)).toMatchObject([
     {mood: 'sad', intensity: 3},
@@ -47,7 +50,7 @@ it('rejects a custom mood name that the user has not mapped', async () => {
 it("adds the notes below the day's text, oldest first", async () => {
   await saveJournalText(services, {date: DATE, text: 'My own words.'});
 
-  await importText(services, DIARY);
+  await importText(services, DAYLIO_FILE);
 
   expect(await services.repository.journalEntries.findByDate(DATE)).toMatchObject({
     text: 'My own words.\n\nSlept well.\n\nLong meeting.',
@@ -55,8 +58,8 @@ it("adds the notes below the day's text, oldest first", async () => {
 });
 
 it.each([
-  ['moods', DIARY, STATEMENT],
-  ['expenses', STATEMENT, DIARY],
+  ['moods', DAYLIO_FILE, STATEMENT],
+  ['expenses', STATEMENT, DAYLIO_FILE],
 ])(
   'links expenses to the latest mood and the journal when %s come first',
   async (_order, firstText, secondText) => {
@@ -72,13 +75,13 @@ it.each([
 it('leaves the mood that an expense already has', async () => {
   await addExpense(services, {localDate: DATE, mood: 'calm'});
 
-  await importText(services, DIARY);
+  await importText(services, DAYLIO_FILE);
 
   expect(await listStoredExpenses(services)).toMatchObject([{mood: 'calm'}]);
 });
 
 it('plans no entry twice, even after its mood was renamed', async () => {
-  await importText(services, DIARY);
+  await importText(services, DAYLIO_FILE);
 
-  expect(await planText(services, DIARY.replace('good', 'great'))).toMatchObject({moods: []});
+  expect(await planText(services, DAYLIO_FILE.replace('good', 'great'))).toMatchObject({moods: []});
 });

@@ -14,18 +14,18 @@ beforeEach(async () => {
   services = await createTestServices();
 });
 
-const TYPED_COFFEE = {amount: '4.5', merchant: 'Corner Café', localDate: '2027-01-13'};
+const MANUAL_EXPENSE = {amount: '4.5', merchant: 'Corner Café', localDate: '2027-01-13'};
 
 it.each([
   ['the same day under another name', '2027-01-13,SQ *BLUE DOOR,4.50'],
   ['the next day under another name', '2027-01-14,SQ *BLUE DOOR,4.50'],
   ['four days later under a similar name', '2027-01-17,CORNER CAFE 0042 LEEDS,4.50'],
-])('flags the amount of a typed expense on %s', async (_description, row) => {
-  const typedExpense = await addExpense(services, TYPED_COFFEE);
+])('flags the amount of a manual expense on %s', async (_description, row) => {
+  const manualExpense = await addExpense(services, MANUAL_EXPENSE);
 
   expect(await planText(services, buildStatement(row))).toMatchObject({
     expenses: [],
-    duplicates: [{storedExpense: {id: typedExpense.id}}],
+    duplicates: [{storedExpense: {id: manualExpense.id}}],
   });
 });
 
@@ -35,13 +35,13 @@ it.each([
   ['another name three days later', '2027-01-16,Metro,4.50'],
   ['a date five days later', '2027-01-18,Corner Café,4.50'],
 ])('does not flag a row with %s', async (_description, row) => {
-  await addExpense(services, TYPED_COFFEE);
+  await addExpense(services, MANUAL_EXPENSE);
 
   expect(await planText(services, buildStatement(row))).toMatchObject({duplicates: []});
 });
 
-it('pairs a typed expense with the closest row only', async () => {
-  await addExpense(services, TYPED_COFFEE);
+it('pairs a manual expense with the closest row only', async () => {
+  await addExpense(services, MANUAL_EXPENSE);
 
   const plan = await planText(
     services,
@@ -71,7 +71,7 @@ it('flags a purchase imported from another source', async () => {
 });
 
 it('imports a likely duplicate that the user includes', async () => {
-  await addExpense(services, TYPED_COFFEE);
+  await addExpense(services, MANUAL_EXPENSE);
   const plan = await planText(services, buildStatement('2027-01-13,Corner Café,4.50'));
 
   await importPlan(services, plan, {

@@ -71,7 +71,7 @@ it('adds nothing to the journal that it came from', async () => {
   });
 });
 
-it('brings back an imported expense that was deleted after the export', async () => {
+it('restores an imported expense that was deleted after the export', async () => {
   await importText(services, buildStatement('2027-01-13,Metro,2.90'));
   const [{id}] = await listStoredExpenses(services);
   const text = await exportText(services);

@@ -18,13 +18,13 @@ beforeEach(async () => {
   services = await createTestServices();
 });
 
-const FARE = '2027-01-13,Metro,2.90';
+const FARE_ROW = '2027-01-13,Metro,2.90';
 
 describe('the plan', () => {
   it('has the count, the totals and the date range', async () => {
     const plan = await planText(
       services,
-      buildStatement(FARE, '2027-01-02,Deli,0.10', '2027-01-15,Museo,€9.00'),
+      buildStatement(FARE_ROW, '2027-01-02,Deli,0.10', '2027-01-15,Museo,€9.00'),
     );
 
     expect(plan.summary).toEqual({
@@ -41,7 +41,10 @@ describe('the plan', () => {
   it('excludes a row above the home amount limit, with its line number', async () => {
     await setCachedRate(services, 'EUR', '0.00001');
 
-    const plan = await planText(services, buildStatement(FARE, '2027-01-14,Yacht,€900000000.00'));
+    const plan = await planText(
+      services,
+      buildStatement(FARE_ROW, '2027-01-14,Yacht,€900000000.00'),
+    );
 
     expect(plan.excludedRows).toEqual([
       {lineNumber: 3, reason: 'unreadable', errorCode: 'amountTooLarge', value: '900000000.00'},
@@ -51,7 +54,7 @@ describe('the plan', () => {
 
 describe('an imported expense', () => {
   it('has no time when its row has none', async () => {
-    await importText(services, buildStatement(FARE));
+    await importText(services, buildStatement(FARE_ROW));
 
     expect(await listStoredExpenses(services)).toMatchObject([
       {localDate: '2027-01-13', localTime: null, amount: '2.90', categoryId: 'other'},
@@ -69,7 +72,7 @@ describe('an imported expense', () => {
   it('links to the journal entry of its day', async () => {
     await saveJournalText(services, {date: '2027-01-13', text: 'Late again.'});
 
-    await importText(services, buildStatement(FARE));
+    await importText(services, buildStatement(FARE_ROW));
 
     const entry = await services.repository.journalEntries.findByDate('2027-01-13');
     expect(await listStoredExpenses(services)).toMatchObject([{journalEntryId: entry.id}]);
@@ -82,7 +85,7 @@ describe('labels', () => {
       categories: [{id: 'coffee', name: 'Café', archived: false}],
       kinds: [],
     };
-    const text = buildStatement(`${FARE},CAFE`, `${FARE},coffee`);
+    const text = buildStatement(`${FARE_ROW},CAFE`, `${FARE_ROW},coffee`);
 
     await importPlan(services, await planText(services, text, {translatedLabels}));
 
@@ -95,13 +98,13 @@ describe('labels', () => {
   it('reuse a source of the same name', async () => {
     await savePayWithSource(services, {id: 'visa', name: 'Visa', type: 'card'});
 
-    await importText(services, buildStatement(`${FARE},,VISA`));
+    await importText(services, buildStatement(`${FARE_ROW},,VISA`));
 
     expect(await listStoredExpenses(services)).toMatchObject([{payWithId: 'visa'}]);
   });
 
   it('are created once for two spellings', async () => {
-    await importText(services, buildStatement(`${FARE},,Amex`, `${FARE},,AMEX`));
+    await importText(services, buildStatement(`${FARE_ROW},,Amex`, `${FARE_ROW},,AMEX`));
 
     expect(await services.repository.payWithSources.listAll()).toMatchObject([
       {name: 'Amex', type: 'card'},
@@ -109,7 +112,7 @@ describe('labels', () => {
   });
 
   it('follow the category that the user chose', async () => {
-    await importText(services, buildStatement(`${FARE},Commute`), {
+    await importText(services, buildStatement(`${FARE_ROW},Commute`), {
       categoryIdByKey: new Map([['commute', 'transport']]),
     });
 
@@ -119,13 +122,15 @@ describe('labels', () => {
 
 describe('repeated rows', () => {
   it('stay two expenses within one file', async () => {
-    expect(await importText(services, buildStatement(FARE, FARE))).toMatchObject({expenseCount: 2});
+    expect(await importText(services, buildStatement(FARE_ROW, FARE_ROW))).toMatchObject({
+      expenseCount: 2,
+    });
   });
 
   it('are excluded when the file is imported again', async () => {
-    await importText(services, buildStatement(FARE));
+    await importText(services, buildStatement(FARE_ROW));
 
-    expect(await planText(services, buildStatement(FARE))).toMatchObject({
+    expect(await planText(services, buildStatement(FARE_ROW))).toMatchObject({
       expenses: [],
       duplicates: [],
       excludedRows: [{lineNumber: 2, reason: 'alreadyImported'}],
@@ -133,23 +138,23 @@ describe('repeated rows', () => {
   });
 
   it('add only the third fare from an overlapping file', async () => {
-    await importText(services, buildStatement(FARE, FARE));
+    await importText(services, buildStatement(FARE_ROW, FARE_ROW));
 
-    await importText(services, buildStatement(FARE, FARE, FARE));
+    await importText(services, buildStatement(FARE_ROW, FARE_ROW, FARE_ROW));
 
     expect(await listStoredExpenses(services)).toHaveLength(3);
   });
 
   it('stay deleted after the user deletes them', async () => {
-    await importText(services, buildStatement(FARE));
+    await importText(services, buildStatement(FARE_ROW));
     const [expense] = await listStoredExpenses(services);
     await deleteExpense(services, expense.id);
 
-    expect(await planText(services, buildStatement(FARE))).toMatchObject({expenses: []});
+    expect(await planText(services, buildStatement(FARE_ROW))).toMatchObject({expenses: []});
   });
 
   it('reject a plan that is submitted twice', async () => {
-    const plan = await planText(services, buildStatement(FARE));
+    const plan = await planText(services, buildStatement(FARE_ROW));
     await importPlan(services, plan);
 
     await expect(importPlan(services, plan)).rejects.toMatchObject({code: 'csvNothingToImport'});
@@ -162,7 +167,7 @@ describe('atomicity', () => {
   }
 
   it.each([0, 1, 2, 3, 4])('stores nothing when write %i is rejected', async acceptedWriteCount => {
-    const plan = await planText(services, buildStatement(`${FARE},,Amex`));
+    const plan = await planText(services, buildStatement(`${FARE_ROW},,Amex`));
     services.database.rejectWrites(acceptedWriteCount);
 
     await expect(importPlan(services, plan)).rejects.toThrow('SQLITE_IOERR');
@@ -172,7 +177,7 @@ describe('atomicity', () => {
   });
 
   it('stores nothing when cancelled after the first batch', async () => {
-    const plan = await planText(services, buildStatement(...Array(1001).fill(FARE)));
+    const plan = await planText(services, buildStatement(...Array(1001).fill(FARE_ROW)));
 
     await expect(importPlan(services, plan, {}, cancelPastHalf)).rejects.toThrow('cancelled');
 

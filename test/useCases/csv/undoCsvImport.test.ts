@@ -20,16 +20,26 @@ beforeEach(async () => {
 });
 
 const DATE = '2027-01-13';
-const DIARY = buildDaylioFile(`${DATE},12:00,good,Slept well.`);
+const DAYLIO_FILE = buildDaylioFile(`${DATE},12:00,good,Slept well.`);
 const STATEMENT = buildStatement(`${DATE},Vet,60.00,Pets,Amex`);
 
 describe('undoing expenses', () => {
-  it('removes them, their new labels and the past import', async () => {
+  it('removes the imported expenses', async () => {
     await undoImport(services, await importText(services, STATEMENT));
 
     expect(await listStoredExpenses(services)).toEqual([]);
+  });
+
+  it('removes the labels that the import created', async () => {
+    await undoImport(services, await importText(services, STATEMENT));
+
     expect(await services.repository.categories.listAll()).toHaveLength(12);
     expect(await services.repository.payWithSources.listAll()).toEqual([]);
+  });
+
+  it('removes the import from the history', async () => {
+    await undoImport(services, await importText(services, STATEMENT));
+
     expect(await listCsvImports(services)).toEqual([]);
   });
 
@@ -53,7 +63,7 @@ describe('undoing expenses', () => {
 
   it.each([
     ['a check-in', () => addMood(services, 'calm', DATE)],
-    ['a Daylio import', () => importText(services, DIARY)],
+    ['a Daylio import', () => importText(services, DAYLIO_FILE)],
   ])('removes one that only gained a mood from %s', async (_source, addDayMood) => {
     const csvImport = await importText(services, STATEMENT);
     await addDayMood();
@@ -87,7 +97,7 @@ describe('undoing moods', () => {
   it("clears the links of the day's expenses", async () => {
     await addExpense(services, {localDate: DATE});
 
-    await undoImport(services, await importText(services, DIARY));
+    await undoImport(services, await importText(services, DAYLIO_FILE));
 
     expect(await listStoredExpenses(services)).toMatchObject([
       {moodEntryId: null, journalEntryId: null},
@@ -97,7 +107,7 @@ describe('undoing moods', () => {
   it.each(['My own words.', 'well'])('restores the former text "%s"', async text => {
     await saveJournalText(services, {date: DATE, text});
 
-    await undoImport(services, await importText(services, DIARY));
+    await undoImport(services, await importText(services, DAYLIO_FILE));
 
     expect(await services.repository.journalEntries.findByDate(DATE)).toMatchObject({
       text,
@@ -106,7 +116,7 @@ describe('undoing moods', () => {
   });
 
   it('keeps a text that the user continued', async () => {
-    const csvImport = await importText(services, DIARY);
+    const csvImport = await importText(services, DAYLIO_FILE);
     await saveJournalText(services, {date: DATE, text: 'Slept well. For once.'});
 
     await undoImport(services, csvImport);
@@ -117,7 +127,7 @@ describe('undoing moods', () => {
   });
 
   it('keeps a mood that the user corrected', async () => {
-    const csvImport = await importText(services, DIARY);
+    const csvImport = await importText(services, DAYLIO_FILE);
     const [entry] = await services.repository.moodEntries.listByDate(DATE);
     await saveMood(services, {...entry, mood: 'calm'});
 

@@ -11,7 +11,7 @@ beforeEach(async () => {
 });
 
 /** Adds one expense at Café for each of `kindIds`, oldest first. */
-function addVisits(kindIds) {
+function addCafeExpenses(kindIds) {
   return addExpenses(
     services,
     kindIds.map((kindId, index) => ({
@@ -23,13 +23,13 @@ function addVisits(kindIds) {
 }
 
 it('suggests a kind that 3 of the last 5 expenses have', async () => {
-  await addVisits(['treat', 'need', 'treat', null, 'treat']);
+  await addCafeExpenses(['treat', 'need', 'treat', null, 'treat']);
 
   expect((await loadMerchantSuggestions(services, ' CAFE ')).labelIds.kindId).toBe('treat');
 });
 
 it('ignores the sixth latest expense', async () => {
-  await addVisits(['treat', 'treat', 'need', 'treat', null, 'want']);
+  await addCafeExpenses(['treat', 'treat', 'need', 'treat', null, 'want']);
 
   expect((await loadMerchantSuggestions(services, 'Café')).labelIds.kindId).toBeNull();
 });

@@ -73,7 +73,7 @@ it('has a running total that ends at the total', () =>
     expect(accumulateDailyTotals(insights.dailyTotals, TEST_DATE).at(-1)).toBe(expectedTotal),
   ));
 
-it.each(BREAKDOWN_GROUPS)('opens expenses that add up to each %s slice', group =>
+it.each(BREAKDOWN_GROUPS)('has a filter whose expenses add up to each %s slice', group =>
   checkProperty(async ({insights, totals}) => {
     for (const {key, total} of insights.breakdowns[group]) {
       expect(
@@ -83,7 +83,7 @@ it.each(BREAKDOWN_GROUPS)('opens expenses that add up to each %s slice', group =
   }),
 );
 
-it.each(DAY_PERIODS)('opens expenses that add up to the $name bar', timeRange =>
+it.each(DAY_PERIODS)('has a filter whose expenses add up to the $name bar', timeRange =>
   checkProperty(async ({insights, totals}) => {
     const total = sumTotals(insights.dayPeriodTotals.filter(({key}) => key === timeRange.name));
     expect(await totals.sumMatching({...insights.range, timeRange})).toMatchObject({total});

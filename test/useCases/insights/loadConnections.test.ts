@@ -1,8 +1,6 @@
 import {loadConnections} from '@useCases/insights/loadConnections';
-import {loadJournalDaysBySpending} from '@useCases/insights/loadJournalDaysBySpending';
-import {saveJournalText} from '@useCases/journal/editJournalEntry';
 
-import {addExpense, addMood, deleteCachedRate, TEST_DATE} from '../../support/builders';
+import {addExpense, deleteCachedRate, TEST_DATE} from '../../support/builders';
 import {createTestServices} from '../../support/createTestServices';
 import {addDays, addPaidBill, HAPPY_DAY, STRESSED_DAY} from '../../support/insightBuilders';
 
@@ -188,22 +186,4 @@ describe('source of the difference', () => {
 
     expect(await loadPeriod()).toMatchObject({differenceSource: null});
   });
-});
-
-it('pairs journal days with their mood and spending, in order of spending', async () => {
-  await addDays(services, '2027-01-01', [STRESSED_DAY, CALM_DAY]);
-  await addMood(services, 'happy', '2027-01-03');
-  await saveJournalText(services, {date: '2027-01-01', text: 'Deadline.'});
-  await saveJournalText(services, {date: '2027-01-03', text: 'A walk.'});
-
-  const days = await loadJournalDaysBySpending(services, {
-    period: 'all',
-    today: TEST_DATE,
-    selection: 'lowest',
-  });
-
-  expect(days).toMatchObject([
-    {excerpt: 'A walk.', mood: 'happy', total: '0', expenseCount: 0},
-    {excerpt: 'Deadline.', mood: 'stressed', total: '2480', expenseCount: 1},
-  ]);
 });

@@ -80,9 +80,7 @@ describe('changes nothing', () => {
   });
 
   it('when the commit is rejected', async () => {
-    const {execute} = services.database.driver;
-    services.database.driver.execute = (sql, parameters) =>
-      sql === 'COMMIT' ? Promise.reject(new Error('SQLITE_FULL')) : execute(sql, parameters);
+    services.database.rejectCommits();
 
     await expectRejectionWithoutChange({homeCurrency: 'EUR'});
   });
