@@ -1,6 +1,6 @@
 import {screen} from '@testing-library/react-native';
 
-import {openDrawerDestination, openDrawerDestination, pressControl} from './renderApp';
+import {openDrawerDestination, pressControl} from './renderApp';
 
 export async function openRestoreScreen() {
   await openDrawerDestination('Data & Sync');
