@@ -6,10 +6,16 @@ export const DEFAULT_INTENSITY = 3;
 /** The caller generates `id` once. An existing `id` corrects that entry. */
 export type MoodInput = Pick<MoodEntry, 'id' | 'date' | 'mood' | 'intensity'>;
 
-/** Returns the entry that `expense` already has if it is in `entries`, or else the first (latest). */
+/**
+ * Returns the entry of an expense for which no mood is chosen. `dayEntries` is latest first.
+ * A stored expense that stays on its day keeps what it has, even none.
+ */
 export function selectMoodEntry(
-  entries: readonly MoodEntry[],
-  expense: Pick<Expense, 'moodEntryId'> | null,
+  dayEntries: readonly MoodEntry[],
+  storedExpense: Expense | null,
 ): MoodEntry | undefined {
-  return entries.find(entry => entry.id === expense?.moodEntryId) ?? entries[0];
+  const [latestEntry] = dayEntries;
+  return storedExpense && storedExpense.localDate === latestEntry?.date
+    ? dayEntries.find(entry => entry.id === storedExpense.moodEntryId)
+    : latestEntry;
 }

@@ -1,5 +1,5 @@
-import {toLocalInstant} from '@domain/dates/calendarDate';
 import {createEditStamp} from '@domain/entity';
+import {resolveOccurredAt} from '@domain/expenses/buildExpense';
 import type {ExpenseInput} from '@domain/expenses/expenseInput';
 import {DEFAULT_INTENSITY, selectMoodEntry} from '@domain/moods';
 import type {Expense, MoodEntry} from '@domain/types';
@@ -8,31 +8,31 @@ import {writeMoodEntry} from '../moods/writeMoodEntry';
 import type {WriteContext} from '../writeContext';
 
 /**
- * Returns the mood entry that `input` links to. A chosen mood that the day does not have yet
- * is recorded as an entry at the time of the expense.
+ * Returns the mood entry that `input` links to. A chosen mood that differs from the automatic one
+ * is recorded as an entry at the instant of the expense, and choosing again corrects that entry.
  */
 export async function resolveMoodEntryId(
   {queries, now, generateId}: WriteContext,
-  {mood, localDate, localTime}: ExpenseInput,
+  input: ExpenseInput,
   previous: Expense | null,
 ): Promise<string | null> {
+  const {mood, localDate} = input;
   if (mood === null) {
     return null;
   }
-  const dayEntries = await queries.moodEntries.listByDate(localDate);
-  const candidates = mood ? dayEntries.filter(entry => entry.mood === mood) : dayEntries;
-  const existingEntry = selectMoodEntry(candidates, previous);
-  if (existingEntry || !mood) {
-    return existingEntry?.id ?? null;
+  const automaticEntry = selectMoodEntry(await queries.moodEntries.listByDate(localDate), previous);
+  if (mood === undefined || mood === automaticEntry?.mood) {
+    return automaticEntry?.id ?? null;
   }
-  const newEntry: MoodEntry = {
-    id: generateId(),
+  const ownEntry = automaticEntry?.createdAt === previous?.occurredAt ? automaticEntry : undefined;
+  const entry: MoodEntry = {
+    id: ownEntry?.id ?? generateId(),
     date: localDate,
     mood,
     intensity: DEFAULT_INTENSITY,
-    createdAt: toLocalInstant(localDate, localTime).toISOString(),
-    ...createEditStamp(now),
+    createdAt: resolveOccurredAt(input, {previous, now}),
+    ...createEditStamp(now, ownEntry),
   };
-  await writeMoodEntry(queries, newEntry, now);
-  return newEntry.id;
+  await writeMoodEntry(queries, entry, now);
+  return entry.id;
 }

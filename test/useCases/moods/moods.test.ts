@@ -1,6 +1,7 @@
 import {loadExpense} from '@useCases/expenses/loadExpense';
 import {loadJournalDay} from '@useCases/journal/loadJournalDay';
 import {deleteMood} from '@useCases/moods/deleteMood';
+import {listMoodEntries} from '@useCases/moods/listMoodEntries';
 import {saveMood} from '@useCases/moods/saveMood';
 
 import {addExpense, addMood, TEST_DATE} from '../../support/builders';
@@ -62,6 +63,30 @@ it("keeps the day's mood when an earlier expense is tagged with another", async 
 
   expect(await loadExpenseMood(expense)).toBe('anxious');
   expect((await loadJournalDay(services, TEST_DATE)).mood).toBe('calm');
+});
+
+it("makes the latest tag the day's mood, even when an earlier expense has it too", async () => {
+  await addExpense(services, {localTime: '09:00', mood: 'calm'});
+  await addExpense(services, {localTime: '10:00', mood: 'anxious'});
+
+  await addExpense(services, {localTime: '12:00', mood: 'calm'});
+
+  expect((await loadJournalDay(services, TEST_DATE)).mood).toBe('calm');
+});
+
+it('corrects the entry that a tag created when the tag changes', async () => {
+  const {id} = await addExpense(services, {mood: 'anxious'});
+
+  await addExpense(services, {id, mood: 'happy'});
+
+  expect(await listMoodEntries(services, TEST_DATE)).toMatchObject([{mood: 'happy'}]);
+});
+
+it('keeps a cleared mood cleared after an edit', async () => {
+  await addMood(services, 'calm');
+  const {id} = await addExpense(services, {mood: null});
+
+  expect(await loadExpenseMood(await addExpense(services, {id, note: 'edited'}))).toBeNull();
 });
 
 it('applies a corrected mood to its expenses', async () => {
