@@ -106,6 +106,7 @@ function buildExpense(
     moodEntryId: day.moodEntry?.id ?? null,
     billId: null,
     billDueDate: null,
+    deletedBillId: null,
     journalEntryId: day.journalEntry?.id ?? null,
     isJournalUnlinked: false,
     receiptId: null,

@@ -9,6 +9,11 @@ export function createLaterTimestamp(now: Date, previous?: Timestamp): Timestamp
   return new Date(Math.max(now.getTime(), earliestTimeMs)).toISOString();
 }
 
+/** Stamps an automatic change: 1 ms is the same in every journal, and loses to any later edit. */
+export function incrementTimestamp(previous: Timestamp): Timestamp {
+  return createLaterTimestamp(new Date(0), previous);
+}
+
 /** Returns the fields that mark a row as edited at `now`. `previous` is the stored row, if any. */
 export function createEditStamp(now: Date, previous?: Entity | null): Omit<Entity, 'id'> {
   return {updatedAt: createLaterTimestamp(now, previous?.updatedAt), syncState: 'pending'};

@@ -80,6 +80,8 @@ export interface Expense extends Entity, Conversion {
   billId: string | null;
   /** The occurrence settled. Set on every bill payment, and kept when the bill is deleted. */
   billDueDate: CalendarDate | null;
+  /** The `billId` before that bill was deleted. Restoring the bill links the payment again. */
+  deletedBillId: string | null;
   journalEntryId: string | null;
   /** True after the user unlinks the expense from the journal; auto-linking then skips it. */
   isJournalUnlinked: boolean;

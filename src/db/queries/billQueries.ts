@@ -4,6 +4,7 @@ import {normalizeText} from '@domain/text';
 import type {CalendarDate, Expense} from '@domain/types';
 
 import type {SqlExecutor} from '../connection';
+import {EDIT_STAMP} from '../sqlFragments';
 import {billTable} from '../tables/billTable';
 import {createEntityQueries, selectRows} from './entityQueries';
 
@@ -79,6 +80,14 @@ export function createBillQueries(executor: SqlExecutor) {
       );
       return row?.id ?? null;
     },
+
+    /** Links each payment of a deleted bill to that bill, if it exists again. */
+    relinkRestoredBills: (now: Date) =>
+      executor.execute(
+        `UPDATE expenses SET billId = deletedBillId, deletedBillId = NULL, ${EDIT_STAMP}
+        WHERE deletedBillId IN (SELECT id FROM bills)`,
+        [now.toISOString()],
+      ),
 
     listPaymentLinks: (billId: string) =>
       executor.selectAll<Pick<Expense, 'id' | 'billDueDate'>>(

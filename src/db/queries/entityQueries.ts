@@ -61,6 +61,16 @@ export function createEntityQueries<Row extends Entity>(executor: SqlExecutor, t
       return row;
     },
 
+    /** Returns true when a row has `id`, or had it before it was deleted. */
+    async isIdUsed(id: string): Promise<boolean> {
+      const row = await executor.selectFirst(
+        `SELECT 1 FROM ${table.name} WHERE id = ?
+        UNION ALL SELECT 1 FROM tombstones WHERE tableName = ? AND id = ?`,
+        [id, table.name, id],
+      );
+      return row !== null;
+    },
+
     /** Returns every row in insertion order. Only for tables that do not grow with history. */
     listAll: () => selectRows(executor, table, 'ORDER BY rowid'),
 

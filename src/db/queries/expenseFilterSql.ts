@@ -38,7 +38,7 @@ export function buildExpenseCondition(filter: ExpenseFilter) {
     addCondition(SEARCH_CONDITION, searchText, searchText);
   }
   if (filter.billId) {
-    addCondition('billId = ?', filter.billId);
+    addCondition('(billId = ? OR deletedBillId = ?)', filter.billId, filter.billId);
   }
   if (filter.isBillPayment !== undefined) {
     addCondition(filter.isBillPayment ? 'billDueDate IS NOT NULL' : 'billDueDate IS NULL');

@@ -32,7 +32,10 @@ export function createMerchantQueries(executor: SqlExecutor) {
     /** Returns the merchant and amount pairs that recur among recent expenses, most frequent first. */
     listFrequentPurchases: (rowCount: number) =>
       executor.selectAll<FrequentPurchase>(
-        `SELECT merchant, amount, currency, categoryId, kindId, payWithId
+        `SELECT merchant, amount, currency,
+          (SELECT id FROM categories WHERE id = categoryId AND NOT archived) AS categoryId,
+          (SELECT id FROM spendingKinds WHERE id = kindId AND NOT archived) AS kindId,
+          (SELECT id FROM payWithSources WHERE id = payWithId AND NOT archived) AS payWithId
         FROM (SELECT * FROM expenses ORDER BY localDate DESC, occurredAt DESC LIMIT ?)
         WHERE merchant IS NOT NULL AND billDueDate IS NULL
         GROUP BY normalizedMerchant, amount, currency HAVING count(*) > 1

@@ -10,7 +10,7 @@ const GROUP_EXPRESSIONS = {
   category: 'categoryId',
   kind: 'kindId',
   mood: EXPENSE_MOOD,
-  bill: 'billId',
+  bill: 'ifnull(billId, deletedBillId)',
   date: 'localDate',
 };
 

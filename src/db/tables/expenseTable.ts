@@ -25,6 +25,7 @@ export const expenseTable = defineTable<Expense>({
     'moodEntryId',
     'billId',
     'billDueDate',
+    'deletedBillId',
     'journalEntryId',
     'isJournalUnlinked',
     'receiptId',

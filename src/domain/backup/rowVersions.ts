@@ -1,4 +1,4 @@
-import {createLaterTimestamp, EPOCH_TIMESTAMP} from '@domain/entity';
+import {EPOCH_TIMESTAMP, incrementTimestamp} from '@domain/entity';
 import type {Entity, Expense, Timestamp} from '@domain/types';
 
 /** Each journal sets these fields by itself, without a change of `updatedAt`. */
@@ -49,7 +49,5 @@ export function mergeExpenseVersions(
   if (newerExpense.receiptId !== null || receiptId === null || isReceiptDeleted(receiptId)) {
     return newerExpense;
   }
-  // One millisecond is the same in both journals, and loses to any later edit by the user.
-  const updatedAt = createLaterTimestamp(new Date(EPOCH_TIMESTAMP), newerExpense.updatedAt);
-  return {...newerExpense, receiptId, updatedAt};
+  return {...newerExpense, receiptId, updatedAt: incrementTimestamp(newerExpense.updatedAt)};
 }

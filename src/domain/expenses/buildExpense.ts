@@ -37,9 +37,9 @@ export function resolveConversion(
   return isUnchanged ? previous : convertToHomeCurrency({...previous, amount}, homeCurrency, rates);
 }
 
-function resolveOccurredAt(
+export function resolveOccurredAt(
   {localDate, localTime}: ExpenseInput,
-  {previous, now}: ExpenseContext,
+  {previous, now}: Pick<ExpenseContext, 'previous' | 'now'>,
 ): Timestamp {
   if (previous?.localDate === localDate && previous.localTime === localTime) {
     return previous.occurredAt;
@@ -76,6 +76,7 @@ export function buildExpense(input: ExpenseInput, context: ExpenseContext): Expe
     moodEntryId: context.moodEntryId,
     billId: input.billId ?? null,
     billDueDate: input.billDueDate ?? null,
+    deletedBillId: previous && input.billDueDate && !input.billId ? previous.deletedBillId : null,
     journalEntryId: isJournalUnlinked ? null : context.journalEntryId,
     isJournalUnlinked,
     receiptId: input.receipt?.id ?? null,

@@ -1,5 +1,7 @@
 import type {Expense, Mood, ReceiptDraft} from '@domain/types';
 
+import type {ExpenseLabelIds} from './suggestions';
+
 type RequiredFields = Pick<Expense, 'id' | 'amount' | 'currency' | 'localDate' | 'localTime'>;
 type OptionalFields = Partial<
   Pick<Expense, 'merchant' | 'kindId' | 'payWithId' | 'billId' | 'billDueDate' | 'note' | 'source'>
@@ -18,10 +20,7 @@ export interface ExpenseInput extends RequiredFields, OptionalFields {
 export type ExpensePrefill = Partial<Omit<ExpenseInput, 'id'>>;
 
 /** A purchase made often enough to be offered as a one-tap prefill. */
-export interface FrequentPurchase extends Pick<
-  Expense,
-  'amount' | 'currency' | 'categoryId' | 'kindId' | 'payWithId'
-> {
+export interface FrequentPurchase extends Pick<Expense, 'amount' | 'currency'>, ExpenseLabelIds {
   merchant: string;
 }
 

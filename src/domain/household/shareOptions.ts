@@ -12,6 +12,8 @@ import type {SummaryLine} from './summary';
 
 /** For a bill whose category no longer exists. */
 const FALLBACK_APPEARANCE = {icon: 'shapes', color: 'slate'};
+/** The `builtInId` of the payments of a deleted bill, whose name is gone. */
+export const DELETED_BILL_LINE_ID = 'deletedBill';
 
 /** A category or bill that the user can select, with the line that it would add to the file. */
 export interface ShareOption {
@@ -35,13 +37,13 @@ function findTotal(totals: readonly GroupTotal[], id: string): SpendingTotal | u
   return totals.find(total => total.key === id);
 }
 
-/** Returns the active categories and bills, and the inactive ones that have spending. */
+/** Returns the active categories and bills, and the others that have spending. */
 export function buildShareOptions(
   {categories, bills, categoryTotals, billTotals}: MonthSpending,
   homeCurrency: CurrencyCode,
 ): ShareOption[] {
   function buildOption(
-    {id, name}: Category | Bill,
+    {id, name}: Pick<Bill, 'id' | 'name'>,
     totals: readonly GroupTotal[],
     lineFields: Omit<SummaryLine, 'name' | 'amount'>,
   ): ShareOption {
@@ -65,7 +67,17 @@ export function buildShareOptions(
         categories.find(({id}) => id === bill.categoryId) ?? FALLBACK_APPEARANCE;
       return buildOption(bill, billTotals, {type: 'bill', builtInId: null, icon, color});
     });
-  return [...categoryOptions, ...billOptions];
+  const deletedBillOptions = billTotals
+    .flatMap(({key}) => key ?? [])
+    .filter(id => !bills.some(bill => bill.id === id))
+    .map(id =>
+      buildOption({id, name: 'Deleted bill'}, billTotals, {
+        type: 'bill',
+        builtInId: DELETED_BILL_LINE_ID,
+        ...FALLBACK_APPEARANCE,
+      }),
+    );
+  return [...categoryOptions, ...billOptions, ...deletedBillOptions];
 }
 
 export function isOptionSelected({id, line}: ShareOption, selection: HouseholdSelection): boolean {

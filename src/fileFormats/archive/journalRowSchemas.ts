@@ -36,6 +36,7 @@ export const expenseSchema = entitySchema.extend({
   payWithId: referenceSchema,
   moodEntryId: referenceSchema,
   billId: referenceSchema,
+  deletedBillId: referenceSchema,
   billDueDate: dateSchema.nullable(),
   journalEntryId: referenceSchema,
   isJournalUnlinked: z.boolean(),

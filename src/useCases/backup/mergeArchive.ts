@@ -1,5 +1,6 @@
 import {ENTITY_TABLE_NAMES} from '@domain/backup/archivedTables';
 import {hasChanges, type ImportSummary, sumMergeCounts} from '@domain/backup/importSummary';
+import {EPOCH_TIMESTAMP} from '@domain/entity';
 import type {TableRecord} from '@fileFormats/archive/archiveFormat';
 import type {ArchiveReader} from '@fileFormats/archive/archiveReader';
 
@@ -46,6 +47,7 @@ async function repairReferences({queries, countsByTable, target}: MergeContext):
     target === 'emptyJournal' && sumMergeCounts(countsByTable, 'deletedLocally') === 0;
   if (!isPlainRestore && hasChanges(countsByTable)) {
     await queries.backup.relinkDays();
+    await queries.bills.relinkRestoredBills(new Date(EPOCH_TIMESTAMP));
   }
 }
 

@@ -1,13 +1,13 @@
 import {buildAutopayId, isDueForAutopay} from '@domain/bills/autopay';
 import {getNextDueDate} from '@domain/bills/occurrences';
 import {buildPaymentDefaults} from '@domain/bills/paymentDefaults';
-import {toCalendarDate} from '@domain/dates/calendarDate';
-import type {CalendarDate} from '@domain/types';
+import {toCalendarDate, toLocalInstant} from '@domain/dates/calendarDate';
+import {incrementTimestamp} from '@domain/entity';
+import type {Bill, CalendarDate} from '@domain/types';
 import type {Services} from '@services/Services';
 
 import {writeExpense} from '../expenses/writeExpense';
-import {runWrite} from '../writeContext';
-import {moveToUnpaidDueDate} from './dueDates';
+import {runWrite, type WriteContext} from '../writeContext';
 
 export function listBillIdsToAdvance(
   {repository}: Services,
@@ -16,23 +16,40 @@ export function listBillIdsToAdvance(
   return repository.bills.listIdsToAdvance(today);
 }
 
+async function recordAutopayPayment(context: WriteContext, bill: Bill, dueDate: CalendarDate) {
+  const id = buildAutopayId(bill.id, dueDate);
+  // The id is used when the user has unlinked or deleted this payment.
+  if (!(await context.queries.expenses.isIdUsed(id))) {
+    const dueDateContext = {...context, now: toLocalInstant(dueDate, '00:00')};
+    await writeExpense(dueDateContext, {...buildPaymentDefaults(bill, dueDate), id}, null);
+  }
+}
+
 /**
  * Moves the bill past the occurrences that already have a payment, as after merging a backup.
  * With autopay, it also records each occurrence up to today on its due date.
+ * No row is stamped with the current time, so none wins a merge against an edit by the user.
  */
 export function advanceBill(services: Services, billId: string): Promise<void> {
   return runWrite(services, async context => {
-    const {queries, now} = context;
-    const today = toCalendarDate(now);
-    let bill = await moveToUnpaidDueDate(context, await queries.bills.getById(billId));
-    while (isDueForAutopay(bill, bill.nextDueDate, today)) {
+    const {bills} = context.queries;
+    const today = toCalendarDate(context.now);
+    let bill = await bills.getById(billId);
+    while (true) {
       const dueDate = bill.nextDueDate;
-      const id = buildAutopayId(billId, dueDate);
-      // The id exists when the user unlinked this payment. That expense must not be overwritten.
-      if (!(await queries.expenses.findById(id))) {
-        await writeExpense(context, {...buildPaymentDefaults(bill, dueDate), id}, null);
+      const isPaid = (await bills.findPaymentId(billId, dueDate)) !== null;
+      if (!isPaid && !isDueForAutopay(bill, dueDate, today)) {
+        return;
       }
-      bill = await moveToUnpaidDueDate(context, bill, getNextDueDate(bill, dueDate));
+      bill = {
+        ...bill,
+        nextDueDate: getNextDueDate(bill, dueDate),
+        updatedAt: incrementTimestamp(bill.updatedAt),
+      };
+      await bills.save(bill);
+      if (!isPaid) {
+        await recordAutopayPayment(context, bill, dueDate);
+      }
     }
   });
 }

@@ -1,4 +1,5 @@
 import {loadMerchantSuggestions} from '@useCases/expenses/loadMerchantSuggestions';
+import {saveSpendingKind} from '@useCases/labels/saveSpendingKind';
 import {loadToday} from '@useCases/today/loadToday';
 
 import {addExpenses, TEST_DATE} from '../../support/builders';
@@ -56,4 +57,12 @@ it('offers to repeat only a purchase that recurs with the same amount', async ()
   expect((await loadToday(services, TEST_DATE)).frequentPurchases).toMatchObject([
     {merchant: 'Metro', amount: '2.90'},
   ]);
+});
+
+it('repeats a purchase without its archived kind', async () => {
+  await addCafeExpenses(['treat', 'treat']);
+
+  await saveSpendingKind(services, {id: 'treat', name: 'Treat', archived: true});
+
+  expect((await loadToday(services, TEST_DATE)).frequentPurchases).toMatchObject([{kindId: null}]);
 });

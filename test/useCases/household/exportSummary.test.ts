@@ -105,6 +105,15 @@ describe('a category with a bill payment of 45 and another expense of 10', () =>
     ]);
   });
 
+  it('keeps the payment of a selected bill after the bill is deleted', async () => {
+    await saveSelection(services, {categoryIds: [], billIds: [bill.id]});
+    await deleteBill(services, bill.id);
+
+    expect((await exportSummaryJson()).lines).toMatchObject([
+      {name: 'Deleted bill', amount: '45.00'},
+    ]);
+  });
+
   it('keeps the payment out of the category after the bill is deleted', async () => {
     await saveSelection(services, {categoryIds: ['utilities']});
     await deleteBill(services, bill.id);

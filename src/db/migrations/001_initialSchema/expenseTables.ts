@@ -22,6 +22,7 @@ export const EXPENSE_STATEMENTS = [
     moodEntryId TEXT,
     billId TEXT,
     billDueDate TEXT,
+    deletedBillId TEXT,
     journalEntryId TEXT,
     isJournalUnlinked INTEGER NOT NULL,
     receiptId TEXT,
@@ -39,6 +40,7 @@ export const EXPENSE_STATEMENTS = [
     WHERE normalizedMerchant IS NOT NULL`,
   `CREATE INDEX expensesByBill ON expenses (billId, billDueDate, occurredAt, currency, amount)
     WHERE billId IS NOT NULL`,
+  'CREATE INDEX expensesByDeletedBill ON expenses (deletedBillId) WHERE deletedBillId IS NOT NULL',
   'CREATE INDEX expensesByReceipt ON expenses (receiptId) WHERE receiptId IS NOT NULL',
   'CREATE INDEX expensesByHomeCurrency ON expenses (homeCurrency)',
   'CREATE INDEX expensesUnconverted ON expenses (currency) WHERE homeAmount IS NULL',
