@@ -86,7 +86,7 @@ export async function loadInsights(
   const range = getElapsedRange(month, today);
   const totalsWithBaseline = await repository.totals.listDailyTotals(includeBaselineDays(range));
   const dailyTotals = totalsWithBaseline.filter(({date}) => date >= range.startDate);
-  const overviews = await readBillOverviews(repository, today);
+  const overviews = await readBillOverviews(repository, today, {includesAnomalies: false});
   const bills = overviews.map(({bill}) => bill);
   const isCurrentMonth = month === toCalendarMonth(today);
   return {

@@ -1,3 +1,4 @@
+import {OTHER_CATEGORY_ID} from '@data/builtInLabels';
 import type {Queries} from '@db/repository';
 import type {ExpenseFilter} from '@domain/expenses/expenseList';
 import {
@@ -54,7 +55,7 @@ export async function readDifferenceSource(
       await readBreakdown(queries, group, higherDates),
       await readBreakdown(queries, group, lowerDates),
     );
-    if (id !== null) {
+    if (id !== null && id !== OTHER_CATEGORY_ID) {
       const filter = {dates: higherDates, ...buildGroupFilter(group, [id])};
       return {group, id, dayPeriod: await readMainDayPeriod(queries, filter), dayLimit};
     }
