@@ -10,6 +10,14 @@ const MAGNITUDES = [
   {divisor: 1e6, symbol: 'M'},
   {divisor: 1e3, symbol: 'K'},
 ];
+/** In Spanish a "billón" is 1e12, and 1e9 is "mil millones". */
+const SPANISH_MAGNITUDES = [
+  {divisor: 1e12, symbol: 'B'},
+  {divisor: 1e9, symbol: 'mM'},
+  {divisor: 1e6, symbol: 'M'},
+  {divisor: 1e3, symbol: 'K'},
+];
+const MAX_CAPTION_AMOUNT_LENGTH = 14;
 
 /** `$46.80` is `{whole: '$46', fraction: '.80', suffix: ''}`; `46,80 €` has the suffix ` €`. */
 interface AmountParts {
@@ -23,6 +31,7 @@ interface AmountParts {
  * so the integer and fraction digits are formatted separately and no amount loses precision.
  */
 export function createAmountFormatter(locale: string, homeCurrency: CurrencyCode) {
+  const magnitudes = /^es\b/.test(locale) ? SPANISH_MAGNITUDES : MAGNITUDES;
   const numberFormats = new Map<string, Intl.NumberFormat>();
 
   function formatNumber(value: number, options: Intl.NumberFormatOptions): string {
@@ -51,6 +60,12 @@ export function createAmountFormatter(locale: string, homeCurrency: CurrencyCode
     return formatParts(new Decimal(amount).toFixed(getFractionDigits(currency)), currency);
   }
 
+  /** `$2,184.50` */
+  function formatAmount(amount: DecimalString, currency = homeCurrency): string {
+    const {whole, fraction, suffix} = splitAmount(amount, currency);
+    return whole + fraction + suffix;
+  }
+
   /** `$2,184` */
   function formatWholeAmount(amount: DecimalString, currency = homeCurrency): string {
     const {whole, suffix} = formatParts(new Decimal(amount).toFixed(0), currency);
@@ -60,7 +75,7 @@ export function createAmountFormatter(locale: string, homeCurrency: CurrencyCode
   /** `$96` or `$2.2K` */
   function formatCompactAmount(amount: DecimalString, currency = homeCurrency): string {
     const roundedAmount = new Decimal(amount).toSignificantDigits(3);
-    const magnitude = MAGNITUDES.find(({divisor}) => roundedAmount.greaterThanOrEqualTo(divisor));
+    const magnitude = magnitudes.find(({divisor}) => roundedAmount.greaterThanOrEqualTo(divisor));
     if (!magnitude) {
       return formatWholeAmount(amount, currency);
     }
@@ -78,14 +93,15 @@ export function createAmountFormatter(locale: string, homeCurrency: CurrencyCode
 
   return {
     splitAmount,
+    formatAmount,
     formatWholeAmount,
     formatCompactAmount,
     getCurrencySymbol,
 
-    /** `$2,184.50` */
-    formatAmount(amount: DecimalString, currency = homeCurrency): string {
-      const {whole, fraction, suffix} = splitAmount(amount, currency);
-      return whole + fraction + suffix;
+    /** The exact amount for a row's caption, or the compact one when it is too long for a line. */
+    formatCaptionAmount(amount: DecimalString, currency = homeCurrency): string {
+      const text = formatAmount(amount, currency);
+      return text.length > MAX_CAPTION_AMOUNT_LENGTH ? formatCompactAmount(amount, currency) : text;
     },
 
     /** The compact amount for a calendar cell or chart column. It omits a long symbol. */

@@ -38,6 +38,19 @@ describe('amounts', () => {
     expect(createAmountFormatter('en-US', 'USD').formatPercent(fraction)).toBe(expectedText);
   });
 
+  it('abbreviates 1e9 on the long scale in Spanish', () => {
+    expect(createAmountFormatter('es-ES', 'EUR').formatCompactAmount('1000000000')).toBe(
+      '1mM\u00a0€',
+    );
+  });
+
+  it.each([
+    ['99999999.99', '$99,999,999.99'],
+    ['100000000', '$100M'],
+  ])('formats the caption amount %s as %s', (amount, expectedText) => {
+    expect(createAmountFormatter('en-US', 'USD').formatCaptionAmount(amount)).toBe(expectedText);
+  });
+
   it('prefills an input with the decimal separator of the locale', () => {
     expect(createAmountFormatter('es-ES', 'EUR').formatAmountInput('1234.50')).toBe('1234,50');
   });

@@ -1,9 +1,6 @@
 import {Card} from '@components/atoms/Card';
 import {SubmitButton} from '@components/molecules/SubmitButton';
 import {CurrencyList} from '@components/organisms/CurrencyList';
-import {CURRENCY_CODES} from '@data/currencies';
-import {useDeviceLocale} from '@hooks/useDeviceState';
-import {useSettings} from '@hooks/useSettings';
 import {useSubmit} from '@hooks/useSubmit';
 import {useNavigation} from '@react-navigation/native';
 import {useUpdateSettingsMutation} from '@store/endpoints/startupEndpoints';
@@ -12,16 +9,14 @@ import {useTranslation} from 'react-i18next';
 import {Keyboard, StyleSheet} from 'react-native';
 
 import {StepLayout} from './partials/StepLayout';
+import {useSuggestedCurrency} from './useSuggestedCurrency';
 
 export function CurrencyStepScreen() {
   const {t} = useTranslation();
   const navigation = useNavigation();
-  const settings = useSettings();
-  const {currencyCode} = useDeviceLocale();
+  const suggestedCurrency = useSuggestedCurrency();
   const [updateSettings] = useUpdateSettingsMutation();
-  const [homeCurrency, setHomeCurrency] = useState(
-    CURRENCY_CODES.find(code => code === currencyCode) ?? settings.homeCurrency,
-  );
+  const [homeCurrency, setHomeCurrency] = useState(suggestedCurrency);
 
   const {submit, error} = useSubmit(async () => {
     await updateSettings({homeCurrency}).unwrap();

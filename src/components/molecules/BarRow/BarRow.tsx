@@ -3,7 +3,10 @@ import {ProgressBar} from '@components/atoms/ProgressBar';
 import {Touchable} from '@components/atoms/Touchable';
 import {SIZES} from '@constants/layout';
 import type {ReactNode} from 'react';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
+
+/** The value moves below the labels when it would leave them less than this. */
+const MIN_LABEL_WIDTH = 100;
 
 interface BarRowProps {
   label: string;
@@ -19,6 +22,7 @@ interface BarRowProps {
 
 /** One row of a horizontal bar chart. */
 export function BarRow({label, detail, valueText, fraction, tint, leading, onPress}: BarRowProps) {
+  const {fontScale} = useWindowDimensions();
   return (
     <Touchable
       aria-label={[label, valueText, detail].filter(Boolean).join(', ')}
@@ -27,7 +31,7 @@ export function BarRow({label, detail, valueText, fraction, tint, leading, onPre
       {leading}
       <View style={styles.content}>
         <View style={styles.texts}>
-          <View style={styles.labels}>
+          <View style={[styles.labels, {flexBasis: MIN_LABEL_WIDTH * fontScale}]}>
             <AppText variant="control" numberOfLines={2} style={styles.label}>
               {label}
             </AppText>
@@ -50,8 +54,14 @@ export function BarRow({label, detail, valueText, fraction, tint, leading, onPre
 const styles = StyleSheet.create({
   row: {flexDirection: 'row', alignItems: 'center', gap: 12, minHeight: SIZES.touchTarget},
   content: {flex: 1, gap: 6},
-  texts: {flexDirection: 'row', gap: 8},
-  labels: {flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: 6},
+  texts: {flexDirection: 'row', flexWrap: 'wrap', columnGap: 8},
+  labels: {
+    flexGrow: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'baseline',
+    columnGap: 6,
+  },
   label: {flexShrink: 1},
-  value: {maxWidth: '60%'},
+  value: {maxWidth: '100%', marginLeft: 'auto'},
 });

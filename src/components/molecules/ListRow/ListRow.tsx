@@ -6,7 +6,7 @@ import {StyleSheet, useWindowDimensions, View} from 'react-native';
 
 /** `trailing` moves to a line of its own when it would leave the texts less than this. */
 const MIN_TEXT_WIDTH = 80;
-const TITLE_LINE_COUNT = 2;
+const TITLE_LINE_COUNT = 3;
 
 interface ListRowProps extends Pick<TouchableProps, 'role' | 'aria-checked'> {
   title: string;

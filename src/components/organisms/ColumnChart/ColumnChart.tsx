@@ -1,10 +1,9 @@
 import {AppText} from '@components/atoms/AppText';
 import {Touchable} from '@components/atoms/Touchable';
-import {SIZES} from '@constants/layout';
 import {COMPACT_FONT_SCALE} from '@constants/typography';
 import {useTheme} from '@theme/ThemeProvider';
 import {useState} from 'react';
-import {ScrollView, StyleSheet, View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import {BarChart} from 'react-native-gifted-charts';
 
 const MAX_BAR_HEIGHT = 104;
@@ -28,11 +27,11 @@ export interface ChartColumn {
   onPress?(): void;
 }
 
-/** Rounded bars for 1 to 7 values. It scrolls sideways rather than narrow a column below 44 dp. */
+/** Rounded bars for 1 to 7 values, which share the available width. */
 export function ColumnChart({columns}: {columns: readonly ChartColumn[]}) {
   const {colors} = useTheme();
   const [availableWidth, setAvailableWidth] = useState(0);
-  const columnWidth = Math.max(SIZES.touchTarget, Math.floor(availableWidth / columns.length));
+  const columnWidth = Math.floor(availableWidth / columns.length);
   const barWidth = Math.min(MAX_BAR_WIDTH, columnWidth * BAR_WIDTH_FRACTION);
   const maxValue = Math.max(...columns.map(column => column.value)) || 1;
 
@@ -41,10 +40,7 @@ export function ColumnChart({columns}: {columns: readonly ChartColumn[]}) {
   }
 
   return (
-    <ScrollView
-      horizontal
-      alwaysBounceHorizontal={false}
-      showsHorizontalScrollIndicator={false}
+    <View
       onLayout={event => setAvailableWidth(event.nativeEvent.layout.width)}
       style={[styles.chart, availableWidth === 0 && styles.unmeasured]}>
       <View aria-hidden style={[styles.bars, {left: (columnWidth - barWidth) / 2}]}>
@@ -78,7 +74,7 @@ export function ColumnChart({columns}: {columns: readonly ChartColumn[]}) {
           barHeight={getBarHeight(column)}
         />
       ))}
-    </ScrollView>
+    </View>
   );
 }
 
@@ -122,7 +118,7 @@ function ColumnTexts({column, width, barHeight}: ColumnTextsProps) {
 
 const styles = StyleSheet.create({
   // The negative margin aligns the outer bars with the card's content.
-  chart: {flexGrow: 0, marginHorizontal: -8},
+  chart: {flexDirection: 'row', marginHorizontal: -8},
   unmeasured: {opacity: 0},
   bars: {
     position: 'absolute',

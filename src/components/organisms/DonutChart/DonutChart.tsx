@@ -20,6 +20,8 @@ const SLICE_GAP = 3;
 const MIN_LEGEND_WIDTH = 160;
 /** A longer amount is abbreviated, as in $2.2M. */
 const MAX_AMOUNT_LENGTH = 8;
+/** A longer total takes a smaller font to stay inside the ring. */
+const MAX_LARGE_TOTAL_LENGTH = 7;
 
 export interface DonutSlice {
   id: string;
@@ -61,6 +63,7 @@ export function DonutChart({slices, accessibilityLabel}: DonutChartProps) {
     return text.length > MAX_AMOUNT_LENGTH ? formatCompactAmount(amount) : text;
   }
 
+  const totalText = formatShortAmount(total);
   return (
     <View style={styles.container}>
       <View accessible role="figure" aria-label={`${accessibilityLabel}, ${formatAmount(total)}`}>
@@ -78,8 +81,10 @@ export function DonutChart({slices, accessibilityLabel}: DonutChartProps) {
           onStartShouldSetResponder={() => true}
           onResponderRelease={pressSlice}
           style={[StyleSheet.absoluteFill, styles.touchLayer]}>
-          <AppText variant="section" maxFontSizeMultiplier={COMPACT_FONT_SCALE}>
-            {formatShortAmount(total)}
+          <AppText
+            variant={totalText.length > MAX_LARGE_TOTAL_LENGTH ? 'control' : 'section'}
+            maxFontSizeMultiplier={COMPACT_FONT_SCALE}>
+            {totalText}
           </AppText>
         </View>
       </View>

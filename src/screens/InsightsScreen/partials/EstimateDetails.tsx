@@ -20,7 +20,7 @@ interface EstimateDetailsProps {
 export function EstimateDetails({estimate, totalLabel}: EstimateDetailsProps) {
   const {t} = useTranslation();
   const {colors} = useTheme();
-  const {formatAmount} = useFormatter();
+  const {formatCaptionAmount} = useFormatter();
   return (
     <SheetBody>
       <View>
@@ -34,7 +34,7 @@ export function EstimateDetails({estimate, totalLabel}: EstimateDetailsProps) {
             title={t('insights.estimate.projected')}
             subtitle={t('insights.estimate.pace', {
               count: estimate.remainingDayCount,
-              amount: formatAmount(estimate.dailyAverage),
+              amount: formatCaptionAmount(estimate.dailyAverage),
             })}
             trailing={<AmountText amount={estimate.projectedTotal} />}
           />

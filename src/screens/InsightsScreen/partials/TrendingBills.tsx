@@ -10,7 +10,7 @@ import {BillFindingRow} from './BillFindingRow';
 /** Renders nothing when no bill is rising or falling. */
 export function TrendingBills({insights: {trendingBills, estimate}}: {insights: MonthInsights}) {
   const {t} = useTranslation();
-  const {formatAmount} = useFormatter();
+  const {formatCaptionAmount} = useFormatter();
   if (trendingBills.length === 0) {
     return null;
   }
@@ -26,8 +26,8 @@ export function TrendingBills({insights: {trendingBills, estimate}}: {insights: 
             key={bill.id}
             bill={bill}
             subtitle={t('insights.bills.change', {
-              first: formatAmount(firstAmount, bill.currency),
-              amount: formatAmount(amount, bill.currency),
+              first: formatCaptionAmount(firstAmount, bill.currency),
+              amount: formatCaptionAmount(amount, bill.currency),
             })}
             trailing={<BillTrendBadge direction={direction} />}
             trailingLabel={t(`bills.trends.${direction}`)}

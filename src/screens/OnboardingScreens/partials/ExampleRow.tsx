@@ -1,6 +1,7 @@
 import {AmountText} from '@components/atoms/AmountText';
 import {MoodFace} from '@components/atoms/MoodFace';
 import {ListRow} from '@components/molecules/ListRow';
+import type {CurrencyCode} from '@domain/types';
 import {useTranslation} from 'react-i18next';
 
 /** The expenses that the onboarding illustrations draw. */
@@ -10,14 +11,20 @@ export const EXAMPLES = [
   {name: 'market', mood: 'calm', amount: '42.20', rotation: '-2deg'},
 ] as const;
 
-export function ExampleRow({example: {name, mood, amount}}: {example: (typeof EXAMPLES)[number]}) {
+interface ExampleRowProps {
+  example: (typeof EXAMPLES)[number];
+  /** Defaults to the home currency. */
+  currency?: CurrencyCode;
+}
+
+export function ExampleRow({example: {name, mood, amount}, currency}: ExampleRowProps) {
   const {t} = useTranslation();
   return (
     <ListRow
       title={t(`onboarding.examples.${name}`)}
       subtitle={t(`moods.names.${mood}`)}
       leading={<MoodFace mood={mood} size={44} />}
-      trailing={<AmountText amount={amount} />}
+      trailing={<AmountText amount={amount} currency={currency} />}
     />
   );
 }

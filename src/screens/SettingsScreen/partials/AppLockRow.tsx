@@ -8,7 +8,7 @@ import {useSettings} from '@hooks/useSettings';
 import {useSubmit} from '@hooks/useSubmit';
 import {useUpdateSettingsMutation} from '@store/endpoints/startupEndpoints';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
+import {Platform, StyleSheet, View} from 'react-native';
 
 /** Authenticates before the lock is switched on or off. */
 export function AppLockRow() {
@@ -37,7 +37,11 @@ export function AppLockRow() {
       <SwitchRow
         icon={faLock}
         label={t('settings.appLock.title')}
-        description={t('settings.appLock.description')}
+        description={
+          Platform.OS === 'android'
+            ? t('settings.appLock.androidDescription')
+            : t('settings.appLock.description')
+        }
         isOn={isAppLockEnabled}
         onChange={submit}
       />

@@ -55,7 +55,7 @@ export function DueBills() {
 
 function DueBillRow({bill, onPay}: {bill: Bill; onPay(): void}) {
   const {t} = useTranslation();
-  const {formatAmount} = useFormatter();
+  const {formatCaptionAmount} = useFormatter();
   const {getCategory} = useLabels();
   const navigation = useNavigation();
   const dueText = useDueText(bill);
@@ -65,7 +65,7 @@ function DueBillRow({bill, onPay}: {bill: Bill; onPay(): void}) {
       <View style={styles.bill}>
         <ListRow
           title={bill.name}
-          subtitle={`${dueText} · ${formatAmount(bill.expectedAmount, bill.currency)}`}
+          subtitle={`${dueText} · ${formatCaptionAmount(bill.expectedAmount, bill.currency)}`}
           subtitleLeading={
             isOverdue && <Icon icon={faCircleExclamation} size={12} color="onNoticeSoft" />
           }
