@@ -66,6 +66,7 @@ const styles = StyleSheet.create({
     minHeight: SIZES.touchTarget,
     marginTop: -4,
     marginBottom: -10,
+    paddingVertical: 10,
   },
   actionLabel: {textDecorationLine: 'underline'},
 });

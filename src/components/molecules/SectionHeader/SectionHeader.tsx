@@ -62,5 +62,6 @@ const styles = StyleSheet.create({
     minWidth: SIZES.touchTarget,
     minHeight: SIZES.touchTarget,
     maxWidth: '100%',
+    paddingVertical: 6,
   },
 });

@@ -16,9 +16,11 @@ import {useNavigation} from '@react-navigation/native';
 import {useBillPaymentSheet} from '@screens/partials/BillPaymentSheet';
 import {useListBillsQuery} from '@store/endpoints/billEndpoints';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
 
 const LISTED_STATUSES: DueStatus[] = ['overdue', 'dueSoon'];
+/** The Pay button moves below the bill when it would leave the bill less than this. */
+const MIN_BILL_WIDTH = 135;
 
 export function DueBills() {
   const {t} = useTranslation();
@@ -58,11 +60,12 @@ function DueBillRow({bill, onPay}: {bill: Bill; onPay(): void}) {
   const {formatCaptionAmount} = useFormatter();
   const {getCategory} = useLabels();
   const navigation = useNavigation();
+  const {fontScale} = useWindowDimensions();
   const dueText = useDueText(bill);
   const isOverdue = getDueStatus(bill, useToday()) === 'overdue';
   return (
     <View style={styles.row}>
-      <View style={styles.bill}>
+      <View style={[styles.bill, {flexBasis: MIN_BILL_WIDTH * fontScale}]}>
         <ListRow
           title={bill.name}
           subtitle={`${dueText} · ${formatCaptionAmount(bill.expectedAmount, bill.currency)}`}
@@ -79,12 +82,14 @@ function DueBillRow({bill, onPay}: {bill: Bill; onPay(): void}) {
         label={t('bills.today.pay')}
         accessibilityLabel={t('bills.today.payBill', {name: bill.name})}
         onPress={onPay}
+        style={styles.payButton}
       />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  row: {flexDirection: 'row', alignItems: 'center', gap: 8},
-  bill: {flex: 1},
+  row: {flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 8},
+  bill: {flexGrow: 1},
+  payButton: {marginLeft: 'auto', marginVertical: 8},
 });
