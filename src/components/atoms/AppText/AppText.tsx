@@ -17,10 +17,17 @@ export function AppText({
   ...textProps
 }: AppTextProps) {
   const {colors} = useTheme();
+  const {lineHeight, ...fontStyle} = TEXT_STYLES[variant];
   return (
     <Text
       maxFontSizeMultiplier={getMaxFontScale(variant)}
-      style={[TEXT_STYLES[variant], {color: colors[color], textAlign: align}, style]}
+      style={[
+        fontStyle,
+        // iOS shrinks fitted text to 4 pt when rounding makes its frame shorter than lineHeight.
+        !textProps.adjustsFontSizeToFit && {lineHeight},
+        {color: colors[color], textAlign: align},
+        style,
+      ]}
       {...textProps}
     />
   );

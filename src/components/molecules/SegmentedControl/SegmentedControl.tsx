@@ -29,7 +29,10 @@ export function SegmentedControl<Value extends string | number>({
             aria-checked={isSelected}
             onPress={() => onSelect(value)}
             style={styles.touchTarget}>
-            <View style={[styles.segment, isSelected && {backgroundColor: colors.surfaceSelected}]}>
+            {/* Android drops the radius of a flattened view that later gains a background. */}
+            <View
+              collapsable={false}
+              style={[styles.segment, isSelected && {backgroundColor: colors.surfaceSelected}]}>
               <AppText variant="control" color={isSelected ? 'textPrimary' : 'textSecondary'}>
                 {label}
               </AppText>

@@ -2,7 +2,7 @@ import {Card} from '@components/atoms/Card';
 import {CategoryTile} from '@components/atoms/CategoryTile';
 import {SectionHeader} from '@components/molecules/SectionHeader';
 import {SelectionGrid} from '@components/molecules/SelectionGrid';
-import {filterSelectable} from '@domain/labels';
+import {filterSelectableLabels} from '@domain/labels';
 import type {Category} from '@domain/types';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
@@ -28,7 +28,7 @@ function collapseCategories(categories: Category[], selectedId: string | null): 
 export function CategorySelector({categories, selectedId, onSelect}: CategorySelectorProps) {
   const {t} = useTranslation();
   const [isExpanded, setIsExpanded] = useState(false);
-  const selectableCategories = filterSelectable(categories, selectedId);
+  const selectableCategories = filterSelectableLabels(categories, selectedId);
   const visibleCategories = isExpanded
     ? selectableCategories
     : collapseCategories(selectableCategories, selectedId);

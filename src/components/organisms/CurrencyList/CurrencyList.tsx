@@ -44,6 +44,7 @@ export function CurrencyList({selectedCurrency, onSelect}: CurrencyListProps) {
         data={matchingCodes}
         extraData={selectedCurrency}
         keyExtractor={code => code}
+        keyboardDismissMode="on-drag"
         keyboardShouldPersistTaps="handled"
         renderItem={({item: code}) => (
           <ChoiceRow

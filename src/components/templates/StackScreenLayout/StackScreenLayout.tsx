@@ -10,10 +10,17 @@ import {useTheme} from '@theme/ThemeProvider';
 import {type PropsWithChildren, type ReactNode, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import {KeyboardAwareScrollView, KeyboardStickyView} from 'react-native-keyboard-controller';
+import {
+  KeyboardAvoidingView,
+  KeyboardAwareScrollView,
+  KeyboardStickyView,
+} from 'react-native-keyboard-controller';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
 import {contentStyles} from '../contentStyles';
+
+/** Keeps a field's error or its first row of suggestions above the footer. */
+const SPACE_BELOW_CARET = 72;
 
 interface StackScreenLayoutProps extends PropsWithChildren {
   title: string;
@@ -63,7 +70,7 @@ export function StackScreenLayout({
       </View>
       {isScrollable ? (
         <KeyboardAwareScrollView
-          bottomOffset={footerHeight + SPACING.gutter}
+          bottomOffset={footerHeight + SPACE_BELOW_CARET}
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={[
             contentStyles.scrollContent,
@@ -72,7 +79,12 @@ export function StackScreenLayout({
           {children}
         </KeyboardAwareScrollView>
       ) : (
-        <View style={contentStyles.staticContent}>{children}</View>
+        <KeyboardAvoidingView
+          behavior="padding"
+          keyboardVerticalOffset={footer ? footerHeight - insets.bottom : 0}
+          style={contentStyles.staticContent}>
+          {children}
+        </KeyboardAvoidingView>
       )}
       {footer ? (
         <KeyboardStickyView offset={{opened: insets.bottom}}>
