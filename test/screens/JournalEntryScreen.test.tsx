@@ -90,6 +90,18 @@ it('shows both texts after moving the entry to a date that has one', async () =>
   );
 });
 
+it('shows the text that Undo restores while the editor is open', async () => {
+  await saveJournalText(services, {date: TEST_DATE, text: 'A quiet day.'});
+  await openEditor();
+  await pressControl('Delete entry');
+  await pressControl('Delete');
+  await pressControl('Write journal');
+
+  await pressControl('Undo');
+
+  expect(await screen.findByDisplayValue('A quiet day.')).toBeOnTheScreen();
+});
+
 describe('with a merged entry of 12,000 characters', () => {
   beforeEach(async () => {
     await saveJournalText(services, {date: TEST_DATE, text: 'a'.repeat(12_000)});

@@ -1,9 +1,10 @@
 import {useDiscardConfirmation} from '@components/organisms/Dialog';
+import {mergeJournalTexts} from '@domain/journal/mergeJournalTexts';
 import type {CalendarDate} from '@domain/types';
 import {useAppStateListener} from '@hooks/useAppStateListener';
 import {useNavigation, usePreventRemove} from '@react-navigation/native';
 import {useSaveJournalTextMutation} from '@store/endpoints/journalEndpoints';
-import {useRef, useState} from 'react';
+import {useEffect, useRef, useState} from 'react';
 import {useDebouncedCallback} from 'use-debounce';
 
 const AUTOSAVE_DELAY_MS = 600;
@@ -13,12 +14,14 @@ export type AutosaveStatus = 'unchanged' | 'unsaved' | 'saved' | 'error';
 export type JournalAutosave = ReturnType<typeof useJournalAutosave>;
 
 /** Saves the text after a pause in typing, when the app loses the foreground, and before leaving. */
-export function useJournalAutosave(date: CalendarDate, initialText: string) {
+export function useJournalAutosave(date: CalendarDate, storedText: string) {
   const navigation = useNavigation();
   const confirmDiscard = useDiscardConfirmation();
   const [saveJournalText] = useSaveJournalTextMutation();
   const [status, setStatus] = useState<AutosaveStatus>('unchanged');
-  const currentText = useRef(initialText);
+  const currentText = useRef(storedText);
+  const ownTexts = useRef(new Set([storedText]));
+  const [loadedText, setLoadedText] = useState(storedText);
   const hasUnsavedText = useRef(false);
 
   /** Resolves to false when the write is rejected. */
@@ -27,6 +30,7 @@ export function useJournalAutosave(date: CalendarDate, initialText: string) {
       return true;
     }
     const text = currentText.current;
+    ownTexts.current.add(text);
     const {error} = await saveJournalText({date, text});
     if (error) {
       setStatus('error');
@@ -48,6 +52,14 @@ export function useJournalAutosave(date: CalendarDate, initialText: string) {
     scheduleSave();
   }
 
+  // Undo can restore text while the editor is open. The next save must not overwrite it.
+  useEffect(() => {
+    if (!ownTexts.current.has(storedText)) {
+      currentText.current = mergeJournalTexts(currentText.current, storedText);
+      setLoadedText(currentText.current);
+    }
+  }, [storedText]);
+
   useAppStateListener(flushText);
 
   usePreventRemove(status === 'unsaved' || status === 'error', async ({data}) => {
@@ -56,5 +68,5 @@ export function useJournalAutosave(date: CalendarDate, initialText: string) {
     }
   });
 
-  return {status, updateText, flushText, getText: () => currentText.current};
+  return {loadedText, status, updateText, flushText, getText: () => currentText.current};
 }

@@ -39,7 +39,8 @@ export function JournalEditor({day, onOpenDate}: JournalEditorProps) {
       <DayChips date={day.date} mood={day.mood} onChangeDate={changeDate} />
       <ConflictNotice date={day.date} hasConflict={day.hasConflict} />
       <JournalTextCard
-        initialText={day.text}
+        key={autosave.loadedText}
+        initialText={autosave.loadedText}
         status={autosave.status}
         onChangeText={autosave.updateText}
         onRetry={autosave.flushText}
