@@ -54,6 +54,19 @@ describe('the date of Today', () => {
     expect(screen.getByText('Friday, January 22')).toBeOnTheScreen();
   });
 
+  it('does not move a mood that is saved just after midnight', async () => {
+    const services = await createTestServices();
+    await renderApp(services);
+    await pressControl('Set mood');
+    await pressControl('Happy');
+    services.clock.setTime('2027-01-22T00:00:05');
+    await changeAppState('active');
+
+    await pressControl('Save mood');
+
+    expect(await services.repository.moodEntries.listByDate('2027-01-21')).toHaveLength(1);
+  });
+
   it('changes when the app returns to the foreground', async () => {
     const services = await createTestServices();
     await renderApp(services);

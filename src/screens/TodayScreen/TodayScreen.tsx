@@ -26,11 +26,11 @@ export function TodayScreen() {
           <>
             <TodaySummary overview={overview} onPressMood={actions.setMood} />
             <TodayLog overview={overview} actions={actions} />
-            <DueBills />
-            <BackupSuggestion />
           </>
         )}
       </QueryView>
+      <DueBills />
+      <BackupSuggestion />
       <MoodSheet date={today} isVisible={moodSheet.isVisible} onClose={moodSheet.hide} />
     </TabScreenLayout>
   );

@@ -13,7 +13,9 @@ import {
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 
-export function useMoodForm(date: CalendarDate, onSaved: () => void) {
+export function useMoodForm(initialDate: CalendarDate, onSaved: () => void) {
+  // A sheet that is open across midnight stays on its day.
+  const [date] = useState(initialDate);
   const {t} = useTranslation();
   const showToast = useToast();
   const requestConfirmation = useConfirmation();
