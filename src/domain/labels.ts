@@ -12,7 +12,7 @@ export function requireName(name: string): string {
 }
 
 /** Returns the labels that a picker offers: the active ones, and the selected one even if archived. */
-export function filterSelectable<Label extends {id: string; archived: boolean}>(
+export function filterSelectableLabels<Label extends {id: string; archived: boolean}>(
   labels: readonly Label[],
   selectedId: string | null,
 ): Label[] {

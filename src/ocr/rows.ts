@@ -51,7 +51,10 @@ function groupIntoRows(fragments: SlopedFragment[]): SlopedFragment[][] {
   for (const {first, second} of alignedPairs) {
     const firstRow = rowByFragment.get(first) ?? [];
     const secondRow = rowByFragment.get(second) ?? [];
-    if (firstRow !== secondRow && !firstRow.some(a => secondRow.some(b => areStacked(a, b)))) {
+    if (
+      firstRow !== secondRow &&
+      !firstRow.some(box => secondRow.some(otherBox => areStacked(box, otherBox)))
+    ) {
       const row = [...firstRow, ...secondRow];
       row.forEach(fragment => rowByFragment.set(fragment, row));
     }

@@ -1,5 +1,6 @@
 import {fireEvent, screen} from '@testing-library/react-native';
 
+import {addBill} from '../support/billBuilders';
 import {addExpense, addExpenses, TEST_DATE} from '../support/builders';
 import {createTestServices} from '../support/createTestServices';
 import {
@@ -101,6 +102,26 @@ it('applies a suggestion only after a tap', async () => {
   await pressControl('Use Treat');
 
   expect(await findControl('Kind, Treat')).toBeOnTheScreen();
+});
+
+it('offers to link the bill that the merchant names', async () => {
+  await addBill(services);
+  await openFormWithAmount('45');
+  await typeText('Merchant', 'electricity');
+
+  await pressControl('Link to the bill Electricity');
+
+  expect(await findControl('Linked bill, Electricity')).toBeOnTheScreen();
+});
+
+it('says when the linked occurrence already has a payment', async () => {
+  await addBill(services, {autopay: true, nextDueDate: '2027-01-19'});
+  await openFormWithAmount('45');
+  await typeText('Merchant', 'Electricity');
+
+  await pressControl('Link to the bill Electricity');
+
+  expect(await screen.findByText(/already has a payment for Jan 19/)).toBeOnTheScreen();
 });
 
 it('selects a pay-with source that is created in the form', async () => {

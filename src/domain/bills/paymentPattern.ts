@@ -10,7 +10,7 @@ const MIN_PATTERN_PAYMENT_COUNT = 3;
  * Returns the median number of days from due date to payment, rounded towards zero and negative
  * when early. Returns null for fewer than 3 payments.
  */
-export function calculateUsualDelay(
+export function calculateMedianDelayDays(
   payments: readonly Pick<BillPayment, 'date' | 'dueDate'>[],
 ): number | null {
   if (payments.length < MIN_PATTERN_PAYMENT_COUNT) {

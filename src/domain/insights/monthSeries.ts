@@ -45,7 +45,7 @@ export function accumulateDailyTotals(
 }
 
 /** Returns the spending without bill payments on one weekday; `weekdayIndex` is 0 for Sunday. */
-export function sumWeekday(dailyTotals: readonly DailyTotal[], weekdayIndex: number) {
+export function sumWeekdaySpending(dailyTotals: readonly DailyTotal[], weekdayIndex: number) {
   const days = dailyTotals.filter(({date}) => getWeekdayIndex(date) === weekdayIndex);
   return {
     weekdayIndex,

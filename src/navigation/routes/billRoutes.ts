@@ -1,4 +1,4 @@
-import type {BillType} from '@domain/types';
+import type {Bill} from '@domain/types';
 import {BillDetailScreen} from '@screens/BillDetailScreen';
 import {BillFormScreen} from '@screens/BillFormScreen';
 
@@ -6,8 +6,7 @@ import type {ScreenMap} from '../types';
 
 export type BillRouteParams = {
   BillDetail: {billId: string};
-  /** `type` presets a new bill. */
-  BillForm: {billId?: string; type?: BillType} | undefined;
+  BillForm: {billId?: string; prefill?: Partial<Omit<Bill, 'id'>>} | undefined;
 };
 
 export const BILL_SCREENS: ScreenMap<BillRouteParams> = {

@@ -9,9 +9,9 @@ import {BillForm} from './partials/BillForm';
 
 export function BillFormScreen({route}: RootScreenProps<'BillForm'>) {
   const {t} = useTranslation();
-  const {billId, type} = route.params ?? {};
+  const {billId, prefill = {}} = route.params ?? {};
   const query = useLoadBillQuery(billId ?? skipToken);
-  const initialBill = billId ? query.currentData : {type};
+  const initialBill = billId ? query.currentData : prefill;
 
   return initialBill ? (
     <BillForm initialBill={initialBill} />

@@ -2,6 +2,7 @@ import {advanceBill, listBillIdsToAdvance} from '@useCases/bills/advanceBill';
 import {deleteBill, restoreBill} from '@useCases/bills/deleteBill';
 import {loadBillDetails} from '@useCases/bills/loadBillDetails';
 import {
+  findPaymentId,
   listBills,
   listPaymentCandidates,
   loadBill,
@@ -17,6 +18,7 @@ import {api, createQueryFn} from '../api';
 const PAYMENT_TAGS = ['Bill', 'Expense'] as const;
 
 export const {
+  useFindPaymentIdQuery,
   useListBillsQuery,
   useLoadBillQuery,
   useLoadBillsSummaryQuery,
@@ -45,6 +47,8 @@ export const {
       queryFn: createQueryFn(loadBillDetails),
       providesTags: [...PAYMENT_TAGS, 'Rate'],
     }),
+    // It has no tags, so that a form does not find the payment that it has just saved.
+    findPaymentId: build.query({queryFn: createQueryFn(findPaymentId), keepUnusedDataFor: 0}),
     listPaymentCandidates: build.query({queryFn: createQueryFn(listPaymentCandidates)}),
     listBillIdsToAdvance: build.query({
       queryFn: createQueryFn(listBillIdsToAdvance),

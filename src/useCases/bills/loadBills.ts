@@ -45,3 +45,10 @@ export function listPaymentCandidates(
 ): Promise<PaymentCandidate[]> {
   return repository.bills.listUnlinkedExpenses(name, MAX_CANDIDATE_COUNT);
 }
+
+export function findPaymentId(
+  {repository}: Services,
+  {billId, dueDate}: {billId: string; dueDate: CalendarDate},
+): Promise<string | null> {
+  return repository.bills.findPaymentId(billId, dueDate);
+}

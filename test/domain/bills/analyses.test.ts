@@ -1,7 +1,7 @@
 import {detectAnomaly} from '@domain/bills/anomaly';
 import {getDueStatus} from '@domain/bills/dueStatus';
 import {calculateMonthlyEquivalent} from '@domain/bills/equivalents';
-import {calculateUsualDelay} from '@domain/bills/paymentPattern';
+import {calculateMedianDelayDays} from '@domain/bills/paymentPattern';
 import {detectPriceChange} from '@domain/bills/priceChange';
 import {isRenewingSoon, isUnusedSubscription} from '@domain/bills/subscriptions';
 import {calculateBillTrend} from '@domain/bills/trend';
@@ -123,7 +123,7 @@ describe('getDueStatus on 21 January', () => {
   });
 });
 
-describe('calculateUsualDelay', () => {
+describe('calculateMedianDelayDays', () => {
   const payments = [
     {date: '2027-01-08', dueDate: '2027-01-10'},
     {date: '2027-02-25', dueDate: '2027-02-10'},
@@ -131,10 +131,10 @@ describe('calculateUsualDelay', () => {
   ];
 
   it('returns the median, which one late payment does not move', () => {
-    expect(calculateUsualDelay(payments)).toBe(-2);
+    expect(calculateMedianDelayDays(payments)).toBe(-2);
   });
 
   it('returns null for 2 payments', () => {
-    expect(calculateUsualDelay(payments.slice(1))).toBeNull();
+    expect(calculateMedianDelayDays(payments.slice(1))).toBeNull();
   });
 });

@@ -1,6 +1,6 @@
 import {listWeekdayIndexes} from '@domain/dates/calendarDate';
 import {BREAKDOWN_GROUPS, buildGroupFilter, sumTotals} from '@domain/insights/breakdown';
-import {accumulateDailyTotals, sumWeekday} from '@domain/insights/monthSeries';
+import {accumulateDailyTotals, sumWeekdaySpending} from '@domain/insights/monthSeries';
 import {DAY_PERIODS} from '@domain/insights/periods';
 import {MOODS} from '@domain/types';
 import {loadInsights} from '@useCases/insights/loadInsights';
@@ -59,7 +59,9 @@ it.each(BREAKDOWN_GROUPS)('has a %s breakdown that adds up to the total', group 
 
 it('has weekday totals that add up to the total', () =>
   checkProperty(({insights, expectedTotal}) => {
-    const weekdays = listWeekdayIndexes(0).map(index => sumWeekday(insights.dailyTotals, index));
+    const weekdays = listWeekdayIndexes(0).map(index =>
+      sumWeekdaySpending(insights.dailyTotals, index),
+    );
     expect(sumTotals(weekdays)).toBe(expectedTotal);
   }));
 

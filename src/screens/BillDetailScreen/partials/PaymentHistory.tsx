@@ -7,7 +7,7 @@ import {RowGroup} from '@components/molecules/RowGroup';
 import {SectionHeader} from '@components/molecules/SectionHeader';
 import type {PaymentRow} from '@domain/bills/billOverview';
 import {buildPaymentDefaults} from '@domain/bills/paymentDefaults';
-import {calculateUsualDelay} from '@domain/bills/paymentPattern';
+import {calculateMedianDelayDays} from '@domain/bills/paymentPattern';
 import {countDaysBetween} from '@domain/dates/calendarDate';
 import {capitalizeText} from '@domain/text';
 import {faChartSimple} from '@fortawesome/free-solid-svg-icons/faChartSimple';
@@ -25,7 +25,7 @@ export function PaymentHistory({details}: {details: BillDetails}) {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const {bill, recentRows, recentPayments, unrecordedDueDate} = details;
-  const usualDelay = calculateUsualDelay(recentPayments);
+  const usualDelay = calculateMedianDelayDays(recentPayments);
   const seeAllAction = {
     label: t('common.seeAll'),
     onPress: () =>

@@ -20,7 +20,7 @@ export function NoBillsState({type}: {type?: BillType}) {
       <Button
         icon={faPlus}
         label={t('bills.add')}
-        onPress={() => navigation.navigate('BillForm', {type})}
+        onPress={() => navigation.navigate('BillForm', {prefill: {type}})}
       />
     </EmptyState>
   );

@@ -45,11 +45,11 @@ export function MoodAveragesCard({connections}: {connections: Connections}) {
           />
         );
       })}
-      {missingDayNotes.length > 0 && (
-        <AppText variant="caption" color="textSecondary">
-          {missingDayNotes.join('\n')}
+      {[...missingDayNotes, t('insights.connections.averages.rule')].map(note => (
+        <AppText key={note} variant="caption" color="textSecondary">
+          {note}
         </AppText>
-      )}
+      ))}
       <UnconvertedNote count={unconvertedCount} />
     </ChartCard>
   );

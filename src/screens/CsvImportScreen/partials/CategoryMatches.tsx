@@ -6,7 +6,7 @@ import {OptionSheet} from '@components/organisms/OptionSheet';
 import type {ExpenseImportPlan} from '@domain/csvImport/importPlan';
 import type {LabelMatch} from '@domain/csvImport/labelMatches';
 import {suggestCategoryStyle} from '@domain/csvImport/newLabels';
-import {filterSelectable} from '@domain/labels';
+import {filterSelectableLabels} from '@domain/labels';
 import {faChevronRight} from '@fortawesome/free-solid-svg-icons/faChevronRight';
 import {faShapes} from '@fortawesome/free-solid-svg-icons/faShapes';
 import {useLabels} from '@hooks/useLabels';
@@ -75,7 +75,7 @@ export function CategoryMatches({plan, choices, onChange}: PlanProps<ExpenseImpo
             label: t('csv.labels.newCategory'),
             leading: <CategoryTile category={suggestCategoryStyle(editedMatch.key)} />,
           },
-          ...filterSelectable(categories, selectedId).map(category => ({
+          ...filterSelectableLabels(categories, selectedId).map(category => ({
             value: category.id,
             label: category.name,
             leading: <CategoryTile category={category} />,

@@ -15,6 +15,7 @@ import {Keyboard} from 'react-native';
 import {useExpenseDeletion} from '../useExpenseDeletion';
 import {useExpenseForm} from '../useExpenseForm';
 import {BillField} from './BillField';
+import {BillLinkHint} from './BillLinkHint';
 import {CategoryField} from './CategoryField';
 import {DateTimeChips} from './DateTimeChips';
 import {MerchantField} from './MerchantField';
@@ -74,6 +75,7 @@ export function ExpenseForm({storedExpense, prefill}: ExpenseFormProps) {
           </ChipRow>
         </AmountField>
         <MerchantField />
+        {!storedExpense && <BillLinkHint />}
         <CategoryField />
         <RowGroup>
           <SpendingKindField />

@@ -3,7 +3,7 @@ import {IconTile} from '@components/atoms/IconTile';
 import {FormRow} from '@components/molecules/FormRow';
 import {OptionSheet} from '@components/organisms/OptionSheet';
 import {PAY_WITH_ICONS} from '@constants/payWithIcons';
-import {filterSelectable} from '@domain/labels';
+import {filterSelectableLabels} from '@domain/labels';
 import {faCreditCard} from '@fortawesome/free-solid-svg-icons/faCreditCard';
 import {faMinus} from '@fortawesome/free-solid-svg-icons/faMinus';
 import {faPlus} from '@fortawesome/free-solid-svg-icons/faPlus';
@@ -20,7 +20,7 @@ export function PayWithField() {
   const optionSheet = useVisibility();
   const newSourceSheet = useVisibility();
   const [payWithId, setPayWithId] = useExpenseField('payWithId');
-  const options = filterSelectable(payWithSources, payWithId).map(({id, name, type}) => ({
+  const options = filterSelectableLabels(payWithSources, payWithId).map(({id, name, type}) => ({
     value: id,
     label: name,
     leading: <IconTile icon={PAY_WITH_ICONS[type]} />,

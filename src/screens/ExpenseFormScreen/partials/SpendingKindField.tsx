@@ -2,7 +2,7 @@ import {IconTile} from '@components/atoms/IconTile';
 import {FormRow} from '@components/molecules/FormRow';
 import {OptionSheet} from '@components/organisms/OptionSheet';
 import {getKindIcon} from '@constants/kindIcons';
-import {filterSelectable} from '@domain/labels';
+import {filterSelectableLabels} from '@domain/labels';
 import {faMinus} from '@fortawesome/free-solid-svg-icons/faMinus';
 import {faTag} from '@fortawesome/free-solid-svg-icons/faTag';
 import {useLabels} from '@hooks/useLabels';
@@ -16,7 +16,7 @@ export function SpendingKindField() {
   const {kinds} = useLabels();
   const sheet = useVisibility();
   const [kindId, setKindId] = useExpenseField('kindId');
-  const options = filterSelectable(kinds, kindId).map(({id, name}) => ({
+  const options = filterSelectableLabels(kinds, kindId).map(({id, name}) => ({
     value: id,
     label: name,
     leading: <IconTile icon={getKindIcon(id)} />,

@@ -3,7 +3,7 @@ import {ChartCard} from '@components/molecules/ChartCard';
 import {ColumnChart} from '@components/organisms/ColumnChart';
 import {listWeekdayIndexes} from '@domain/dates/calendarDate';
 import {findLargestTotal} from '@domain/insights/breakdown';
-import {sumWeekday} from '@domain/insights/monthSeries';
+import {sumWeekdaySpending} from '@domain/insights/monthSeries';
 import {capitalizeText} from '@domain/text';
 import {useFormatter} from '@i18n/FormatterProvider';
 import type {MonthInsights} from '@useCases/insights/loadInsights';
@@ -17,7 +17,7 @@ export function WeekdayCard({dailyTotals}: Pick<MonthInsights, 'dailyTotals'>) {
   const buildColumn = useAmountColumn();
   const {firstWeekdayIndex, formatAmount, formatWeekday} = useFormatter();
   const weekdays = listWeekdayIndexes(firstWeekdayIndex).map(index =>
-    sumWeekday(dailyTotals, index),
+    sumWeekdaySpending(dailyTotals, index),
   );
   const largest = findLargestTotal(weekdays);
   if (!largest) {

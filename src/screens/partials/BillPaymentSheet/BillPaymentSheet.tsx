@@ -4,7 +4,7 @@ import {SectionHeader} from '@components/molecules/SectionHeader';
 import {SubmitButton} from '@components/molecules/SubmitButton';
 import {Sheet, SheetBody, type SheetControlProps} from '@components/organisms/Sheet';
 import {PAY_WITH_ICONS} from '@constants/payWithIcons';
-import {filterSelectable} from '@domain/labels';
+import {filterSelectableLabels} from '@domain/labels';
 import type {Bill} from '@domain/types';
 import {faCalendarDay} from '@fortawesome/free-solid-svg-icons/faCalendarDay';
 import {useDateTimePicker} from '@hooks/useDateTimePicker';
@@ -85,7 +85,7 @@ function PayWithChips() {
   const {t} = useTranslation();
   const {payWithSources} = useLabels();
   const {field} = useController<PaymentFormValues, 'payWithId'>({name: 'payWithId'});
-  const sources = filterSelectable(payWithSources, field.value);
+  const sources = filterSelectableLabels(payWithSources, field.value);
   if (sources.length === 0) {
     return null;
   }
