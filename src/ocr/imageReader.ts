@@ -7,6 +7,8 @@ import {findTextBoxes} from './textBoxes';
 
 const DETECTION_STRIDE = 32;
 const STRIP_HEIGHT = 48;
+/** Recognition time is proportional to the strip's width. At 0.8, digits start to be misread. */
+const STRIP_WIDTH_SCALE = 0.88;
 const MIN_STRIP_WIDTH = 16;
 const MAX_STRIP_WIDTH = 1600;
 
@@ -45,8 +47,8 @@ export function createImageReader(
     },
 
     async transcribeBox(box) {
-      const proportionalWidth = Math.round((STRIP_HEIGHT * box.width) / box.height);
-      const width = Math.min(Math.max(proportionalWidth, MIN_STRIP_WIDTH), MAX_STRIP_WIDTH);
+      const scaledWidth = Math.round((STRIP_WIDTH_SCALE * STRIP_HEIGHT * box.width) / box.height);
+      const width = Math.min(Math.max(scaledWidth, MIN_STRIP_WIDTH), MAX_STRIP_WIDTH);
       const strip = await cropImage(box, {width, height: STRIP_HEIGHT});
       const outputs = await runModel('recognition', strip);
       return decodeCtc({

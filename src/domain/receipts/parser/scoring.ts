@@ -13,6 +13,9 @@ export interface ParsedField<Value> {
 
 export const MISSING_FIELD = {value: null, confidence: 0};
 
+/** Caps a field that is well supported, but has a second reading which only the user can rule out. */
+export const AMBIGUOUS_CONFIDENCE = 0.45;
+
 const MIN_CONFIDENCE = 0.05;
 const MAX_CONFIDENCE = 0.99;
 

@@ -151,3 +151,9 @@ describe('total confidence', () => {
     expect(parseLines(lines).confidence.total).toBeLessThan(0.5);
   });
 });
+
+it('flags an unrounded total when the rounded one is unreadable', () => {
+  const lines = ['Subtotal 20.00', 'Tax 1.22', 'Total 21.22', 'Rounding', 'Net total'];
+
+  expect(parseLines(lines).confidence.total).toBeLessThan(0.5);
+});

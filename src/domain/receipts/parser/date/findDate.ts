@@ -4,6 +4,7 @@ import type {CalendarDate} from '@domain/types';
 import {hasKeyword} from '../keywords/matchKeywords';
 import {type DateOrder, getLocaleDateOrder} from '../localeConventions';
 import {
+  AMBIGUOUS_CONFIDENCE,
   convertToConfidence,
   MISSING_FIELD,
   type ParsedField,
@@ -18,7 +19,6 @@ const MAX_DAYS_AHEAD = 1;
 const MAX_AGE_DAYS = 20 * 365;
 /** Most receipts are scanned within days, so a date this recent confirms the order of the locale. */
 const RECENT_DAY_COUNT = 14;
-const SWAPPABLE_DATE_CONFIDENCE = 0.45;
 const TIME_OF_DAY = /\d:[0-5]\d/;
 
 interface DateCandidate {
@@ -106,7 +106,7 @@ export function findDate(
   if (!best) {
     return MISSING_FIELD;
   }
-  const maxConfidence = isSwappable(best, candidates) ? SWAPPABLE_DATE_CONFIDENCE : 1;
+  const maxConfidence = isSwappable(best, candidates) ? AMBIGUOUS_CONFIDENCE : 1;
   return {
     value: best.date,
     confidence: Math.min(convertToConfidence(best.score, SUFFICIENT_SCORE), maxConfidence),

@@ -3,7 +3,7 @@ import type {MinorUnits} from './amounts';
 import {PAYMENT_ROLES, type RowRole, SUM_ROLES, TOTAL_ROLES} from './rowRoles';
 
 const MAX_ADJUSTMENT_ROW_COUNT = 7;
-const CASH_ROUNDING_STEP = 5;
+export const CASH_ROUNDING_STEP = 5;
 
 /** The signs with which a row between two sums can contribute. Printed signs are often lost. */
 const ADJUSTMENT_SIGNS: Partial<Record<RowRole, number[]>> = {

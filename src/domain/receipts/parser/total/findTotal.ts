@@ -1,7 +1,9 @@
 import type {DecimalString} from '@domain/types';
 import Decimal from 'decimal.js';
 
+import {hasKeyword} from '../keywords/matchKeywords';
 import {
+  AMBIGUOUS_CONFIDENCE,
   convertToConfidence,
   MISSING_FIELD,
   type ParsedField,
@@ -10,7 +12,7 @@ import {
 } from '../scoring';
 import {type AmountRow, readAmountRows} from './amountRows';
 import type {MinorUnits} from './amounts';
-import {calculateCrossChecks, type CrossChecks} from './crossChecks';
+import {calculateCrossChecks, CASH_ROUNDING_STEP, type CrossChecks} from './crossChecks';
 import {PAYMENT_ROLES, type RowRole, TOTAL_ROLES} from './rowRoles';
 
 /** More than any label scores alone: a total is trusted only when something else confirms it. */
@@ -93,6 +95,12 @@ const TOTAL_RULES: ScoringRules<TotalCandidate> = {
   notClearlyPrinted: {weight: -1, appliesTo: ({ownRows}) => ownRows.every(row => row.isUncertain)},
 };
 
+/** Returns true when a rounding line follows the last row of an amount that is not rounded. */
+function precedesRounding({amount, ownRows}: TotalCandidate, lines: string[]): boolean {
+  const laterLines = lines.slice((ownRows.at(-1)?.lineIndex ?? lines.length) + 1);
+  return amount % CASH_ROUNDING_STEP !== 0 && laterLines.some(line => hasKeyword(line, 'rounding'));
+}
+
 /** Returns the amount with the most evidence of being what was paid. `lines` are normalised. */
 export function findTotal(lines: string[], languageTag: string): ParsedField<DecimalString> {
   const {rows, fractionDigits} = readAmountRows(lines, languageTag);
@@ -113,8 +121,9 @@ export function findTotal(lines: string[], languageTag: string): ParsedField<Dec
     return MISSING_FIELD;
   }
   const margin = best.score - RUNNER_UP_PENALTY * Math.max(0, runnerUp?.score ?? 0);
+  const maxConfidence = precedesRounding(best, lines) ? AMBIGUOUS_CONFIDENCE : 1;
   return {
     value: new Decimal(best.amount).dividedBy(10 ** fractionDigits).toFixed(fractionDigits),
-    confidence: convertToConfidence(margin, SUFFICIENT_SCORE),
+    confidence: Math.min(convertToConfidence(margin, SUFFICIENT_SCORE), maxConfidence),
   };
 }
