@@ -12,6 +12,8 @@ export interface Connection extends SqlExecutor {
   /** Safe to call again after a rejection. */
   open(): Promise<void>;
   close(): Promise<void>;
+  /** The executor that `runTransaction` passes. It must not be used outside a transaction. */
+  transactionExecutor: SqlExecutor;
   /** Commits when `operation` resolves and rolls back when it rejects. */
   runTransaction<Result>(operation: (executor: SqlExecutor) => Promise<Result>): Promise<Result>;
 }
@@ -86,6 +88,7 @@ export function createConnection(openDriver: OpenSqlDriver): Connection {
     ...createExecutor((sql, parameters) =>
       mutex.runExclusive(() => executeOnDriver(sql, parameters)),
     ),
+    transactionExecutor,
     open: () => mutex.runExclusive(openAndConfigure),
     close: () => mutex.runExclusive(closeDriver),
     runTransaction: operation => mutex.runExclusive(() => commitOrRollBack(operation)),

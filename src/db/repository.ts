@@ -61,6 +61,7 @@ export interface Repository extends Queries {
 
 export function createRepository(openDriver: OpenSqlDriver): Repository {
   const connection = createConnection(openDriver);
+  const transactionQueries = createQueries(connection.transactionExecutor);
   return {
     ...createQueries(connection),
     async open() {
@@ -68,7 +69,6 @@ export function createRepository(openDriver: OpenSqlDriver): Repository {
       await applyMigrations(connection, MIGRATIONS);
     },
     close: connection.close,
-    runTransaction: operation =>
-      connection.runTransaction(executor => operation(createQueries(executor))),
+    runTransaction: operation => connection.runTransaction(() => operation(transactionQueries)),
   };
 }

@@ -33,7 +33,9 @@ export const EXPENSE_STATEMENTS = [
     note TEXT,
     searchText TEXT NOT NULL`,
   ),
-  'CREATE INDEX expensesByDate ON expenses (localDate, occurredAt, id, searchText)',
+  // The columns after the sort key let a search or a filter skip rows without reading them.
+  `CREATE INDEX expensesByDate ON expenses
+    (localDate, occurredAt, id, searchText, categoryId, kindId, payWithId)`,
   `CREATE INDEX expensesForTotals ON expenses
     (localDate, categoryId, homeThousandths, billDueDate, kindId, localTime, moodEntryId)`,
   `CREATE INDEX expensesByMerchant ON expenses (normalizedMerchant, occurredAt, merchant)
