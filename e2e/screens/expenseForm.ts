@@ -33,14 +33,10 @@ export const SCREEN_STATES: ScreenState[] = [
   defineState('bill-suggestion', SAMPLE_SCENARIO, ({typeText, t}) =>
     typeText(t('expenses.merchant'), 'Rent'),
   ),
-  defineState(
-    'bill-already-paid',
-    {...SAMPLE_SCENARIO, now: '2027-01-03T10:00Z'},
-    async ({typeText, pressControl, t}) => {
-      await typeText(t('expenses.merchant'), 'Rent');
-      await pressControl(t('bills.field.suggestion', {name: 'Rent'}));
-    },
-  ),
+  defineState('bill-already-paid', SAMPLE_SCENARIO, async ({typeText, pressControl, t}) => {
+    await typeText(t('expenses.merchant'), 'Water');
+    await pressControl(t('bills.field.suggestion', {name: 'Water'}));
+  }),
   defineState('invalid', EMPTY_SCENARIO, async ({pressControl, typeText, t}) => {
     await typeText(t('expenses.amount'), '1000000000.01');
     await pressControl(t('expenses.save'));
