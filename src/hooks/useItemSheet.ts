@@ -1,5 +1,6 @@
-import {useVisibility} from './useVisibility';
 import {useState} from 'react';
+
+import {useVisibility} from './useVisibility';
 
 /** The state of a sheet that edits one item. The item is kept while the sheet slides out. */
 export function useItemSheet<Item>() {
