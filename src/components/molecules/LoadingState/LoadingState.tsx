@@ -16,7 +16,12 @@ export function LoadingState({cardHeights = [], rowCount = 3}: LoadingStateProps
   const {colors} = useTheme();
   const fill = {backgroundColor: colors.surfaceMuted};
   return (
-    <View accessible role="progressbar" aria-label={t('common.loading')} style={styles.container}>
+    <View
+      accessible
+      tabIndex={0}
+      role="progressbar"
+      aria-label={t('common.loading')}
+      style={styles.container}>
       {cardHeights.map((height, index) => (
         <View key={index} style={[styles.card, fill, {height}]} />
       ))}
