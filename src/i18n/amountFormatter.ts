@@ -80,7 +80,8 @@ export function createAmountFormatter(locale: string, homeCurrency: CurrencyCode
       return formatWholeAmount(amount, currency);
     }
     const scaledAmount = new Decimal(amount).dividedBy(magnitude.divisor);
-    const decimalPlaces = scaledAmount.lessThan(10) ? 1 : 0;
+    // A calendar cell has room for a decimal or for a two-letter symbol, but not for both.
+    const decimalPlaces = scaledAmount.lessThan(10) && magnitude.symbol.length === 1 ? 1 : 0;
     const parts = formatParts(scaledAmount.toDecimalPlaces(decimalPlaces).toFixed(), currency);
     return parts.whole + parts.fraction + magnitude.symbol + parts.suffix;
   }
