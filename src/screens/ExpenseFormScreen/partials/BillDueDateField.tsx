@@ -1,22 +1,20 @@
 import {FormRow} from '@components/molecules/FormRow';
 import {OptionSheet} from '@components/organisms/OptionSheet';
-import {findSettledDueDate, listSettleableDueDates} from '@domain/bills/occurrences';
+import {listSettleableDueDates} from '@domain/bills/occurrences';
 import type {Bill} from '@domain/types';
 import {faCalendarCheck} from '@fortawesome/free-solid-svg-icons/faCalendarCheck';
 import {useVisibility} from '@hooks/useVisibility';
 import {useFormatter} from '@i18n/FormatterProvider';
 import {useTranslation} from 'react-i18next';
 
-import {useExpenseField} from '../useExpenseField';
+import {useSettledDueDate} from '../useSettledDueDate';
 
-/** The occurrence of `bill` that the expense settles. It follows the date until one is chosen. */
+/** The occurrence of `bill` that the expense settles. */
 export function BillDueDateField({bill}: {bill: Bill}) {
   const {t} = useTranslation();
   const {formatDate, formatRecentDate} = useFormatter();
   const sheet = useVisibility();
-  const [localDate] = useExpenseField('localDate');
-  const [chosenDueDate, setChosenDueDate] = useExpenseField('billDueDate');
-  const dueDate = chosenDueDate ?? findSettledDueDate(bill, localDate);
+  const [dueDate, setChosenDueDate] = useSettledDueDate(bill);
   const options = listSettleableDueDates(bill, dueDate).map(date => ({
     value: date,
     label: formatDate(date, 'dayMonthYear'),

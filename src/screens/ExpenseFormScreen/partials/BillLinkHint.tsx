@@ -1,7 +1,6 @@
 import {Chip} from '@components/atoms/Chip';
 import {ChipRow} from '@components/atoms/ChipRow';
 import {Callout} from '@components/molecules/Callout';
-import {findSettledDueDate} from '@domain/bills/occurrences';
 import {normalizeText} from '@domain/text';
 import type {Bill} from '@domain/types';
 import {faLink} from '@fortawesome/free-solid-svg-icons/faLink';
@@ -11,6 +10,7 @@ import {useTranslation} from 'react-i18next';
 
 import {useBillLink} from '../useBillLink';
 import {useExpenseField} from '../useExpenseField';
+import {useSettledDueDate} from '../useSettledDueDate';
 
 /** Keeps a new expense from counting a bill twice, either unlinked or as a second payment. */
 export function BillLinkHint() {
@@ -38,9 +38,7 @@ export function BillLinkHint() {
 function ExistingPaymentNotice({bill}: {bill: Bill}) {
   const {t} = useTranslation();
   const {formatRecentDate} = useFormatter();
-  const [localDate] = useExpenseField('localDate');
-  const [chosenDueDate] = useExpenseField('billDueDate');
-  const dueDate = chosenDueDate ?? findSettledDueDate(bill, localDate);
+  const [dueDate] = useSettledDueDate(bill);
   const {currentData: paymentId} = useFindPaymentIdQuery({billId: bill.id, dueDate});
   const message = t('bills.field.alreadyPaid', {name: bill.name, date: formatRecentDate(dueDate)});
   return paymentId ? <Callout tone="notice" message={message} /> : null;
