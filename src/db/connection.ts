@@ -12,10 +12,10 @@ export interface Connection extends SqlExecutor {
   /** Safe to call again after a rejection. */
   open(): Promise<void>;
   close(): Promise<void>;
-  /** The executor that `runTransaction` passes. It must not be used outside a transaction. */
+  /** Bypasses the mutex, so it must be used inside `runTransaction` and nowhere else. */
   transactionExecutor: SqlExecutor;
   /** Commits when `operation` resolves and rolls back when it rejects. */
-  runTransaction<Result>(operation: (executor: SqlExecutor) => Promise<Result>): Promise<Result>;
+  runTransaction<Result>(operation: () => Promise<Result>): Promise<Result>;
 }
 
 const CONNECTION_PRAGMAS = [
@@ -49,7 +49,7 @@ function createExecutor(execute: SqlDriver['execute']): SqlExecutor {
 
 /**
  * Serializes statements and transactions, because a statement sent to the driver joins whichever
- * transaction is open. Inside `runTransaction`, use only the executor that it passes.
+ * transaction is open. Inside `runTransaction`, use only `transactionExecutor`.
  */
 export function createConnection(openDriver: OpenSqlDriver): Connection {
   const mutex = new Mutex();
@@ -74,7 +74,7 @@ export function createConnection(openDriver: OpenSqlDriver): Connection {
   const commitOrRollBack: Connection['runTransaction'] = async operation => {
     await transactionExecutor.execute('BEGIN IMMEDIATE');
     try {
-      const result = await operation(transactionExecutor);
+      const result = await operation();
       await transactionExecutor.execute('COMMIT');
       return result;
     } catch (error) {

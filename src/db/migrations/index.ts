@@ -22,8 +22,9 @@ export async function applyMigrations(
       `user_version must be at most ${migrations.length}, received ${schemaVersion}`,
     );
   }
+  const executor = connection.transactionExecutor;
   for (const [offset, migrate] of migrations.slice(schemaVersion).entries()) {
-    await connection.runTransaction(async executor => {
+    await connection.runTransaction(async () => {
       await migrate(executor);
       await executor.execute(`PRAGMA user_version = ${schemaVersion + offset + 1}`);
     });
