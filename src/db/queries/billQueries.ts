@@ -1,9 +1,10 @@
 import type {MedianPaymentRow, PaymentRow} from '@domain/bills/billOverview';
 import type {PaymentCandidate} from '@domain/bills/pastPayments';
 import {normalizeText} from '@domain/text';
-import type {CalendarDate, Expense} from '@domain/types';
+import type {CalendarDate} from '@domain/types';
 
 import type {SqlExecutor} from '../connection';
+import {selectColumn} from '../selectColumn';
 import {EDIT_STAMP} from '../sqlFragments';
 import {billTable} from '../tables/billTable';
 import {createEntityQueries, selectRows} from './entityQueries';
@@ -89,11 +90,10 @@ export function createBillQueries(executor: SqlExecutor) {
         [now.toISOString()],
       ),
 
-    listPaymentLinks: (billId: string) =>
-      executor.selectAll<Pick<Expense, 'id' | 'billDueDate'>>(
-        'SELECT id, billDueDate FROM expenses WHERE billId = ?',
-        [billId],
-      ),
+    listPaidDueDates: (billId: string) =>
+      selectColumn(executor, 'billDueDate', 'SELECT billDueDate FROM expenses WHERE billId = ?', [
+        billId,
+      ]),
 
     /** Returns the latest expenses at `merchant` that are linked to no bill, newest first. */
     listUnlinkedExpenses: (merchant: string, rowCount: number) =>

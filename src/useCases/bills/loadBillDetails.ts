@@ -17,9 +17,8 @@ export async function loadBillDetails(
   }
   const recentRows = await repository.bills.listRecentPayments(TREND_PAYMENT_COUNT, billId);
   const medianRows = await repository.bills.listMedianPayments(billId);
-  const paymentLinks = await repository.bills.listPaymentLinks(billId);
+  const paidDueDates = new Set(await repository.bills.listPaidDueDates(billId));
   const rates = await repository.exchangeRates.getRateTable();
-  const paidDueDates = new Set(paymentLinks.map(link => link.billDueDate));
   return {
     ...buildBillOverview(bill, {recentRows, medianRows}, rates, today),
     recentRows,

@@ -15,6 +15,9 @@ export async function reconvertExpenses(
   reportProgress: ReportProgress = ignoreProgress,
 ): Promise<void> {
   const ids = await queries.expenses.listIdsToConvert(homeCurrency);
+  if (ids.length === 0) {
+    return;
+  }
   const rates = await queries.exchangeRates.getRateTable();
   for (let offset = 0; offset < ids.length; offset += BATCH_ROW_COUNT) {
     await reportProgress(offset / ids.length);
