@@ -24,11 +24,14 @@ export function useDeviceStateRefresh(): void {
   const midnightTimer = useRef<ReturnType<typeof setTimeout>>(undefined);
 
   const refreshDeviceState = useCallback(
-    function refresh() {
+    function refreshAndReschedule() {
       dispatch(updateDeviceState(readDeviceState(services)));
       const now = services.clock.now();
       clearTimeout(midnightTimer.current);
-      midnightTimer.current = setTimeout(refresh, endOfDay(now).getTime() - now.getTime() + 1);
+      midnightTimer.current = setTimeout(
+        refreshAndReschedule,
+        endOfDay(now).getTime() - now.getTime() + 1,
+      );
     },
     [dispatch, services],
   );
