@@ -1,5 +1,5 @@
 import type {ExpenseFilter} from '@domain/expenses/expenseList';
-import {sumAmounts} from '@domain/money/statistics';
+import {calculateShare, findLargestTotal, sumTotals} from '@domain/money/statistics';
 import {type DecimalString, MOODS} from '@domain/types';
 import Decimal from 'decimal.js';
 
@@ -34,25 +34,6 @@ export function buildGroupFilter(group: BreakdownGroup, keys: (string | null)[])
     case 'kind':
       return {isBillPayment: false, kindIds: keys};
   }
-}
-
-export function sumTotals(items: readonly {total: DecimalString}[]): DecimalString {
-  return sumAmounts(items.map(({total}) => total)).toFixed();
-}
-
-/** Returns `part / whole` as a number, for a percentage or a bar length. 0 when `whole` is 0. */
-export function calculateShare(part: Decimal.Value, whole: Decimal.Value): number {
-  return new Decimal(whole).isZero() ? 0 : Decimal.div(part, whole).toNumber();
-}
-
-/** Returns the first item with the largest `total`, or null when no total is above 0. */
-export function findLargestTotal<Item extends {total: DecimalString}>(
-  items: readonly Item[],
-): Item | null {
-  return items.reduce<Item | null>(
-    (largest, item) => (new Decimal(item.total).greaterThan(largest?.total ?? 0) ? item : largest),
-    null,
-  );
 }
 
 /** Returns the key of the group that holds more than half of `whole`, or null. */

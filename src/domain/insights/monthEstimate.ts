@@ -1,11 +1,10 @@
 import {getDayOfMonth} from '@domain/dates/calendarDate';
 import {countDaysInMonth, toCalendarMonth} from '@domain/dates/calendarMonth';
 import {sumUnconvertedCounts} from '@domain/expenses/totals';
-import {sumAmounts} from '@domain/money/statistics';
+import {sumAmounts, sumTotals} from '@domain/money/statistics';
 import type {CalendarDate, DailyTotal, DecimalString} from '@domain/types';
 import Decimal from 'decimal.js';
 
-import {sumTotals} from './breakdown';
 import {roundDerivedAmount} from './roundDerivedAmount';
 
 const MIN_RELIABLE_DAY_COUNT = 7;

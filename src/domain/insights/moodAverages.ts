@@ -1,7 +1,7 @@
+import {sumTotals} from '@domain/money/statistics';
 import type {CalendarDate, DecimalString, Mood} from '@domain/types';
 import Decimal from 'decimal.js';
 
-import {sumTotals} from './breakdown';
 import {MIN_MOOD_DAY_COUNT, type MoodPattern} from './moodPatterns';
 import {roundDerivedAmount} from './roundDerivedAmount';
 

@@ -9,8 +9,8 @@ import {
   type BreakdownGroup,
   buildGroupFilter,
   type GroupTotal,
-  sumTotals,
 } from '@domain/insights/breakdown';
+import {sumTotals} from '@domain/money/statistics';
 import {type DateRange, MOODS} from '@domain/types';
 import type {IconDefinition} from '@fortawesome/fontawesome-svg-core';
 import {faEllipsis} from '@fortawesome/free-solid-svg-icons/faEllipsis';

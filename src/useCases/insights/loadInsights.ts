@@ -3,13 +3,14 @@ import {addCalendarDays} from '@domain/dates/calendarDate';
 import {getMonthRange, offsetMonth, toCalendarMonth} from '@domain/dates/calendarMonth';
 import {sumUnconvertedCounts} from '@domain/expenses/totals';
 import {listTrendingBills, summarizeWaste} from '@domain/insights/billFindings';
-import {BILL_PAYMENTS_KEY, sumTotals} from '@domain/insights/breakdown';
+import {BILL_PAYMENTS_KEY} from '@domain/insights/breakdown';
 import {findComparisonRange, getElapsedRange} from '@domain/insights/monthSeries';
 import {
   calculateTypicalDay,
   findOverspendDays,
   includeBaselineDays,
 } from '@domain/insights/overspend';
+import {sumTotals} from '@domain/money/statistics';
 import type {CalendarDate, CalendarMonth, DailyTotal, DateRange} from '@domain/types';
 import type {Services} from '@services/Services';
 

@@ -6,10 +6,10 @@ import {
   type DayBreakdown,
   findDifferenceKey,
   findMajorityKey,
-  sumTotals,
 } from '@domain/insights/breakdown';
 import {isHigherAverage, type MoodComparison} from '@domain/insights/moodAverages';
 import type {DayPeriodName} from '@domain/insights/periods';
+import {sumTotals} from '@domain/money/statistics';
 import type {CalendarDate} from '@domain/types';
 
 /** Bounds the expenses read for a long period. */

@@ -1,7 +1,8 @@
 import {listWeekdayIndexes} from '@domain/dates/calendarDate';
-import {BREAKDOWN_GROUPS, buildGroupFilter, sumTotals} from '@domain/insights/breakdown';
+import {BREAKDOWN_GROUPS, buildGroupFilter} from '@domain/insights/breakdown';
 import {accumulateDailyTotals, sumWeekdaySpending} from '@domain/insights/monthSeries';
 import {DAY_PERIODS} from '@domain/insights/periods';
+import {sumTotals} from '@domain/money/statistics';
 import {MOODS} from '@domain/types';
 import {loadInsights} from '@useCases/insights/loadInsights';
 import Decimal from 'decimal.js';

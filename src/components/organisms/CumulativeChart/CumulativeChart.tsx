@@ -1,7 +1,7 @@
 import {AppText} from '@components/atoms/AppText';
 import {COMPACT_FONT_SCALE} from '@constants/typography';
 import {countDaysInMonth, getMonthRange} from '@domain/dates/calendarMonth';
-import {calculateShare} from '@domain/insights/breakdown';
+import {calculateShare} from '@domain/money/statistics';
 import type {CalendarMonth, DecimalString} from '@domain/types';
 import {useFormatter} from '@i18n/FormatterProvider';
 import {useTheme} from '@theme/ThemeProvider';

@@ -2,7 +2,7 @@ import {AppText} from '@components/atoms/AppText';
 import {Touchable} from '@components/atoms/Touchable';
 import {SIZES} from '@constants/layout';
 import {COMPACT_FONT_SCALE} from '@constants/typography';
-import {calculateShare, sumTotals} from '@domain/insights/breakdown';
+import {calculateShare, sumTotals} from '@domain/money/statistics';
 import type {DecimalString} from '@domain/types';
 import {useFormatter} from '@i18n/FormatterProvider';
 import {useTheme} from '@theme/ThemeProvider';

@@ -4,13 +4,8 @@ import {ChartCard} from '@components/molecules/ChartCard';
 import {SegmentedControl} from '@components/molecules/SegmentedControl';
 import {DonutChart} from '@components/organisms/DonutChart';
 import {Sheet, SheetBody} from '@components/organisms/Sheet';
-import {
-  BILL_PAYMENTS_KEY,
-  BREAKDOWN_GROUPS,
-  type BreakdownGroup,
-  calculateShare,
-  sumTotals,
-} from '@domain/insights/breakdown';
+import {BILL_PAYMENTS_KEY, BREAKDOWN_GROUPS, type BreakdownGroup} from '@domain/insights/breakdown';
+import {calculateShare, sumTotals} from '@domain/money/statistics';
 import {useVisibility} from '@hooks/useVisibility';
 import {useFormatter} from '@i18n/FormatterProvider';
 import type {MonthInsights} from '@useCases/insights/loadInsights';

@@ -1,8 +1,8 @@
 import {Callout} from '@components/molecules/Callout';
 import {ChartCard} from '@components/molecules/ChartCard';
 import {ColumnChart} from '@components/organisms/ColumnChart';
-import {findLargestTotal} from '@domain/insights/breakdown';
 import {getElapsedRange} from '@domain/insights/monthSeries';
+import {findLargestTotal} from '@domain/money/statistics';
 import {capitalizeText} from '@domain/text';
 import {useFormatter} from '@i18n/FormatterProvider';
 import type {MonthInsights} from '@useCases/insights/loadInsights';
